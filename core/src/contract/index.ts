@@ -1,0 +1,5 @@
+/** The HTTP contract. The app imports only types from here, which keeps zod out of its bundle. */
+
+export * from './accounts';
+export * from './fields';
+export * from './photos';
