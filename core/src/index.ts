@@ -1,6 +1,7 @@
 export * from './credentials';
 export * from './dates/partial-date';
 export * from './dates/photo-date';
+export * from './dates/sections';
 export * from './errors';
 export * from './limits';
 export * from './text/digits';

@@ -1,0 +1,57 @@
+/** A photo's picture: from the staged file until it is stored, then from the server. */
+
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+
+import { authHeaders, serverUrl } from '@/lib/http';
+
+import { currentLibrary } from '../open-library';
+import type { LibraryPhoto } from '../types';
+
+interface PhotoImageProps extends Omit<ImageProps, 'source'> {
+  photo: LibraryPhoto;
+  size: 'thumb' | 'full';
+}
+
+function useStagedSource(photoId: string, isStaged: boolean): ImageSource | undefined {
+  const [loaded, setLoaded] = useState<{ photoId: string; source: ImageSource }>();
+  useEffect(() => {
+    if (!isStaged) return;
+    let isWanted = true;
+    const preview = currentLibrary()?.staged.preview(photoId);
+    void preview?.then((file) => {
+      if (file && isWanted) setLoaded({ photoId, source: { uri: file.uri } });
+    });
+    return () => {
+      isWanted = false;
+      void preview?.then((file) => file?.release());
+    };
+  }, [photoId, isStaged]);
+  return loaded?.photoId === photoId ? loaded.source : undefined;
+}
+
+export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): ReactElement {
+  const { id, remote } = photo;
+  const path = size === 'thumb' ? remote?.thumbUrl : remote?.url;
+  const thumbhash = remote?.thumbhash;
+  const staged = useStagedSource(id, !remote && photo.width > 0);
+  // A browser fetches again whenever the source object changes.
+  const stored = useMemo(
+    () => (path ? { uri: serverUrl + path, headers: authHeaders() } : undefined),
+    [path],
+  );
+  const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
+  const fit = size === 'thumb' ? 'cover' : 'contain';
+  return (
+    <Image
+      source={stored ?? staged}
+      placeholder={placeholder}
+      contentFit={fit}
+      placeholderContentFit={fit}
+      recyclingKey={id}
+      cachePolicy={stored ? 'memory-disk' : 'memory'}
+      accessibilityLabel=""
+      {...imageProps}
+    />
+  );
+}
