@@ -1,0 +1,51 @@
+// Builds the server into dist/cli.js and the browser app into dist/web, each only if it changed.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { expo } from './lib/expo';
+import { whenChanged } from './lib/when-changed';
+
+const sharedInputs = ['core', 'package-lock.json', 'scripts/build.ts'];
+
+async function buildServer(): Promise<void> {
+  const { build } = await import('tsdown');
+  await build({
+    config: false,
+    entry: { cli: 'server/src/cli/main.ts' },
+    platform: 'node',
+    target: 'node20.19',
+    fixedExtension: false,
+    clean: ['dist/*.js'],
+    dts: false,
+    deps: { onlyBundle: false },
+    logLevel: 'warn',
+  });
+}
+
+/** Browsers ask for Brotli only over HTTPS, so a home server needs the gzip copies too. */
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  const [brotli, gzipped] = await Promise.all([
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(gzip)(bytes, { level: 9 }),
+  ]);
+  await writeFile(`${file}.br`, brotli);
+  await writeFile(`${file}.gz`, gzipped);
+}
+
+async function buildWeb(): Promise<void> {
+  const folder = resolve('dist/web');
+  // The browser app talks to the server that served it, whatever address phones are given.
+  await expo('web', ['export', '--platform', 'web', '--output-dir', folder], {
+    EXPO_PUBLIC_SERVER_URL: undefined,
+    EXPO_NO_DOTENV: '1',
+  });
+  const names = await readdir(folder, { recursive: true });
+  const compressible = names.filter((name) => /\.(js|css|html|json|svg|ttf|wasm)$/.test(name));
+  await Promise.all(compressible.map((name) => precompress(join(folder, name))));
+}
+
+await whenChanged('dist/cli.js', ['server', ...sharedInputs], buildServer);
+await whenChanged('dist/web', ['app', 'scripts/lib/expo.ts', ...sharedInputs], buildWeb);
