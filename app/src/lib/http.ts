@@ -3,7 +3,6 @@
 import { errorStatus, type ErrorCode } from '@family/core';
 import type { Photo } from '@family/core/contract';
 import axios, { isAxiosError } from 'axios';
-import { Platform } from 'react-native';
 
 export interface Failure {
   code: ErrorCode | 'unreachable';
@@ -16,7 +15,9 @@ const JSON_TIMEOUT_MS = 30_000;
 
 /** A browser always talks to the server that served it. */
 export const serverUrl =
-  Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');
+  process.env.EXPO_OS === 'web'
+    ? ''
+    : (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');
 
 export const http = axios.create({
   baseURL: serverUrl,

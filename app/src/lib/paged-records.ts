@@ -66,6 +66,16 @@ function place(table: Table, rows: readonly Row[]): Set<Page> {
   return new Set([...filled, ...emptied]);
 }
 
+function runsOfOneTable(rows: readonly Row[]): [table: string, rows: Row[]][] {
+  const runs: [string, Row[]][] = [];
+  for (const row of rows) {
+    const run = runs.at(-1);
+    if (run?.[0] === row.table) run[1].push(row);
+    else runs.push([row.table, [row]]);
+  }
+  return runs;
+}
+
 export function pagedRecords(store: KeyValueStore, namespace: string): Records {
   const tables = new Map<string, Table>();
   let lastTask: Promise<unknown> = Promise.resolve();
@@ -90,11 +100,8 @@ export function pagedRecords(store: KeyValueStore, namespace: string): Records {
       }),
     write: (rows) =>
       inTurn(async () => {
-        for (const name of new Set(rows.map((row) => row.table))) {
-          const pages = place(
-            await tableNamed(name),
-            rows.filter((row) => row.table === name),
-          );
+        for (const [name, run] of runsOfOneTable(rows)) {
+          const pages = place(await tableNamed(name), run);
           if (pages.size === 0) continue;
           await store.multiSet(
             [...pages].map((page) => [page.storageKey, JSON.stringify([...page.rows])]),

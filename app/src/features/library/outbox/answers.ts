@@ -20,25 +20,30 @@ import { finishUpload } from './uploads';
 const UNCONFIRMED = -1;
 
 /** Answers can overtake each other, so an older copy never replaces a newer. */
-function learn(tables: Tables, photo: Photo | undefined): Write[] {
-  if (!photo) return [];
+function learn(tables: Tables, photo: Photo): Write[] {
   const known = tables.photos.get(photo.id);
-  return known && (known.version >= photo.version || known.version === UNCONFIRMED)
-    ? []
-    : [putPhoto(photo)];
+  if (known && (known.version >= photo.version || known.version === UNCONFIRMED)) return [];
+  // The photo proves that its upload landed, even if that upload's own answer was lost.
+  return [putPhoto(photo), ...finishUpload(tables, photo.id, photo.id)];
 }
 
-export function uploadLanded(tables: Tables, upload: Upload, photo: Photo): Write[] {
-  return [...learn(tables, photo), ...finishUpload(tables, upload.photoId, photo.id)];
+/** A late answer must not bring back a photo that has gone since. */
+function learnIfKept(tables: Tables, photo: Photo | undefined): Write[] {
+  return photo && tables.photos.has(photo.id) ? learn(tables, photo) : [];
+}
+
+export function uploadLanded(tables: Tables, { photoId }: Upload, photo: Photo): Write[] {
+  if (!tables.changes.has(photoId)) return [];
+  return [...learn(tables, photo), ...finishUpload(tables, photoId, photo.id)];
 }
 
 export function editLanded(tables: Tables, change: Change, photo: Photo | undefined): Write[] {
-  return [...learn(tables, photo), drop('changes', change.id)];
+  return [...learnIfKept(tables, photo), drop('changes', change.id)];
 }
 
 export function refused(tables: Tables, sent: Change, code: ErrorCode, photo?: Photo): Write[] {
   const change = tables.changes.get(sent.id);
-  if (!change) return learn(tables, photo);
+  if (!change) return learnIfKept(tables, photo);
   if (code === 'photo_deleted' || (code === 'not_found' && change.kind === 'deletion'))
     return photoGone(tables, change.photoId);
   if (change.kind === 'story') {
@@ -50,7 +55,7 @@ export function refused(tables: Tables, sent: Change, code: ErrorCode, photo?: P
   }
   const isMootDoubt = change.kind === 'date' && change.edit.takenAt === undefined;
   if (isMootDoubt) return editLanded(tables, change, photo);
-  return [...learn(tables, photo), putChange({ ...change, parked: code })];
+  return [...learnIfKept(tables, photo), putChange({ ...change, parked: code })];
 }
 
 /** After a restore, what this device knew may be newer than the server's copy, and is offered back. */

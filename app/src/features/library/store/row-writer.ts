@@ -13,6 +13,15 @@ export interface RowWriter {
 
 const RETRY_MS = 3000;
 
+/**
+ * A kill can cut a write short. Text therefore reaches its new place before it leaves the old,
+ * and the cursor moves last.
+ */
+function turnOf({ table, value }: Write): number {
+  if (table === 'drafts') return value ? 0 : 4;
+  return { receipts: 1, changes: 2, photos: 3, firstScreen: 5, marks: 6 }[table];
+}
+
 export function createRowWriter(
   records: Records,
   onOutcome: (isStored: boolean) => void,
@@ -40,7 +49,8 @@ export function createRowWriter(
 
   function store(writes: readonly Write[]): Promise<boolean> {
     if (isClosed) return Promise.resolve(false);
-    if (writes.length > 0) waiting.push(writes);
+    if (writes.length > 0)
+      waiting.push([...writes].sort((one, other) => turnOf(one) - turnOf(other)));
     lastFlush = lastFlush.then(flush);
     return lastFlush;
   }
