@@ -1,0 +1,20 @@
+import { partialDate, type PartialDate } from './partial-date';
+
+export interface WallClock extends PartialDate {
+  time?: string;
+}
+
+/** `HH:MM:SS`, or nothing for a time that no clock shows. */
+export function clockTime(hour: number, minute: number, second: number): string | undefined {
+  if (!(hour < 24 && minute < 60 && second < 60)) return undefined;
+  return [hour, minute, second].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** An instant has no day of its own, so it takes the one that this device's clock showed. */
+export function localWallClock(epochMs: number): WallClock {
+  const at = new Date(epochMs);
+  return {
+    ...partialDate({ year: at.getFullYear(), month: at.getMonth() + 1, day: at.getDate() }),
+    time: clockTime(at.getHours(), at.getMinutes(), at.getSeconds()),
+  };
+}
