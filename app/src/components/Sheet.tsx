@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, radius, size, space } from '@/lib/tokens';
+
+import { IconButton } from './IconButton';
+import { Surface } from './surface';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Scrolls when it overflows. */
+  children: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  testID?: string;
+}
+
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  children,
+  footer,
+  testID,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  // A browser stacks modals in the order that they mount, so a closed one must not be mounted.
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Surface dark={false}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: top + space.xl }]}
+        >
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <View testID={testID} style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
+            <View style={styles.bar}>
+              <Text variant="title" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+                testID="close-sheet"
+              />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.content}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </Surface>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.form,
+    alignSelf: 'center',
+    backgroundColor: color.page,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: space.gutter, paddingVertical: space.sm, gap: space.md },
+});

@@ -1,0 +1,37 @@
+import { Children, type ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { scriptOf, typeStyle, type TextVariant } from '@/lib/typography';
+
+import { usePalette, type Tone } from './surface';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** The serif face that ends a headline. */
+  accent?: boolean;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'primary',
+  accent,
+  centered,
+  style,
+  ...props
+}: Props): ReactElement {
+  const palette = usePalette();
+  const words = Children.toArray(props.children).filter((child) => typeof child === 'string');
+  return (
+    <NativeText
+      {...props}
+      style={[
+        typeStyle(variant, scriptOf(words.join('')), accent),
+        { color: palette[tone] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+/** A yes-or-no question. The system's alert is not used because a browser has none. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
+
+import { color, radius, space } from '@/lib/tokens';
+
+import { Button } from './Button';
+import { Surface } from './surface';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  body?: string;
+  action: string;
+  /** Replaces "Cancel". */
+  cancel?: string;
+  danger?: boolean;
+}
+
+const useAsked = create<{ asked: (Question & { resolve: (yes: boolean) => void }) | null }>(() => ({
+  asked: null,
+}));
+
+function answer(yes: boolean): void {
+  useAsked.getState().asked?.resolve(yes);
+  useAsked.setState({ asked: null });
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
+}
+
+/** iOS cannot present a second modal beside an open sheet. */
+function AboveEverything({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => answer(false)}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const { asked } = useAsked();
+  if (!asked) return null;
+  return (
+    <AboveEverything label={asked.title}>
+      <Surface dark>
+        <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+          <View style={styles.card}>
+            <Text variant="heading" role="heading" centered>
+              {asked.title}
+            </Text>
+            {!!asked.body && (
+              <Text variant="small" tone="secondary" centered>
+                {asked.body}
+              </Text>
+            )}
+            <Button
+              label={asked.action}
+              kind={asked.danger ? 'danger' : 'primary'}
+              onPress={() => answer(true)}
+              style={styles.action}
+              testID="confirm-action"
+            />
+            <Button
+              label={asked.cancel ?? t('common.cancel')}
+              kind="quiet"
+              compact
+              onPress={() => answer(false)}
+              testID="confirm-cancel"
+            />
+          </View>
+        </ScrollView>
+      </Surface>
+    </AboveEverything>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: color.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  card: {
+    width: '100%',
+    maxWidth: 320,
+    padding: space.xl,
+    paddingBottom: space.md,
+    gap: space.sm,
+    borderRadius: radius.xl,
+    backgroundColor: color.darkSurface,
+  },
+  action: { marginTop: space.md },
+});

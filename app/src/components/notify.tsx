@@ -1,0 +1,88 @@
+/** Short notices in one dark pill. On phones they lie beneath a sheet, so forms show errors inline. */
+
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { color, floatingShadow, radius, size, space } from '@/lib/tokens';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Surface } from './surface';
+import { Text } from './Text';
+
+const kinds = {
+  success: { icon: 'checkmark-circle', tint: color.success, shownMs: 3000 },
+  info: { icon: 'information-circle', tint: color.onDark, shownMs: 4000 },
+  error: { icon: 'alert-circle', tint: color.dangerOnDark, shownMs: 5000 },
+} as const;
+
+const SHOWN_WITH_ACTION_MS = 8000;
+
+interface Notice {
+  kind: keyof typeof kinds;
+  title: string;
+  detail?: string;
+  /** Such as Undo. */
+  action?: { label: string; onPress: () => void };
+}
+
+export function notify(notice: Notice): void {
+  const visibilityTime = notice.action ? SHOWN_WITH_ACTION_MS : kinds[notice.kind].shownMs;
+  Toast.show({ type: 'notice', props: notice, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(notice.title);
+}
+
+function NoticePill({ props, isVisible }: ToastConfigParams<Notice>): ReactElement | null {
+  if (!isVisible) return null;
+  const { kind, title, detail, action } = props;
+  return (
+    <Surface dark>
+      <View role="alert" testID="notice" style={styles.pill}>
+        <Icon name={kinds[kind].icon} size={18} color={kinds[kind].tint} />
+        <View style={styles.words}>
+          <Text variant="smallStrong">{title}</Text>
+          {!!detail && (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            compact
+            testID="notice-action"
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </Surface>
+  );
+}
+
+const config = { notice: (params: ToastConfigParams<Notice>) => <NoticePill {...params} /> };
+
+/** Notices sit below the header, so that they never cover Back or Save. */
+export function NoticeHost(): ReactElement {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + size.header} />;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.sheet,
+    backgroundColor: color.darkSurface,
+    boxShadow: floatingShadow,
+  },
+  words: { flexShrink: 1 },
+});

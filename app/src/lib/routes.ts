@@ -1,0 +1,33 @@
+/** Every route and its parameters. A feature reaches another's screen only through these. */
+
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParams = {
+  Photos: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: { email?: string } | undefined;
+  AiConsent: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Photo: { photoId: string };
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's hook for typed routes.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}
