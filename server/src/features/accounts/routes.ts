@@ -1,0 +1,58 @@
+import * as contract from '@family/core/contract';
+
+import type { Api } from '../../http/api';
+import type { Services } from '../../infra/services';
+import { signIn, signUp } from './passwords';
+import { endSession, identifyCaller } from './sessions';
+import { activeUser, asUser, editProfile } from './users';
+
+/** A ceiling on hashing work for each address, with room for a whole mobile network behind one. */
+const config = { isPublic: true, rateLimit: { max: 1200, timeWindow: 60_000 } };
+
+/** Runs before any body is read, on every route that does not call itself public. */
+export function requireSignIn(api: Api, { db }: Services): void {
+  api.decorateRequest('caller');
+  api.addHook('onRequest', async (request) => {
+    if (request.is404 || request.routeOptions.config.isPublic) return;
+    request.caller = await identifyCaller(db, request.headers.authorization);
+  });
+}
+
+export function accountRoutes(api: Api, services: Services): void {
+  const { db, settings } = services;
+  const response = { 200: contract.signedIn };
+
+  api.get('/auth/options', { config, schema: { response: { 200: contract.authOptions } } }, () => ({
+    googleClientIds: Object.fromEntries(
+      // The first id of a platform is offered; later ones are only accepted.
+      settings.GOOGLE_CLIENT_IDS.toReversed().map(({ platform, id }) => [platform, id]),
+    ),
+  }));
+
+  api.post(
+    '/auth/signup',
+    { config, schema: { body: contract.signUpBody, response } },
+    ({ body }) => signUp(services, body),
+  );
+
+  api.post(
+    '/auth/login',
+    { config, schema: { body: contract.signInBody, response } },
+    ({ body, ip }) => signIn(services, body, ip),
+  );
+
+  api.post('/auth/logout', async ({ caller }, reply) => {
+    await endSession(db, caller);
+    return reply.code(204).send();
+  });
+
+  api.get('/me', { schema: { response: { 200: contract.user } } }, async ({ caller }) =>
+    asUser(await activeUser(db, caller.userId)),
+  );
+
+  api.patch(
+    '/me',
+    { schema: { body: contract.profileEdit, response: { 200: contract.user } } },
+    ({ caller, body }) => editProfile(services, caller.userId, body),
+  );
+}

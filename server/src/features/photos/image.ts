@@ -1,0 +1,88 @@
+/** Checks an uploaded JPEG and makes everything that is stored for it, from one decode. */
+
+import { limits } from '@family/core';
+import sharp, { type Metadata } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+
+import { Refusal } from '../../infra/refusal';
+import { damaged, withoutMetadata } from './jpeg-segments';
+
+const THUMB_SHORT_EDGE_PIXELS = 320;
+const THUMB_QUALITY = 78;
+const THUMBHASH_EDGE_PIXELS = 32;
+const REDRAWN_QUALITY = 90;
+/** The X of sRGB's red and green primaries, as every ICC profile of it states them. */
+const SRGB_PRIMARIES = { rXYZ: 0.436, gXYZ: 0.385 };
+
+// Each upload is seen once, and uploads already run side by side.
+sharp.cache(false);
+sharp.concurrency(1);
+
+export interface PreparedImage {
+  full: Buffer;
+  thumb: Buffer;
+  width: number;
+  height: number;
+  thumbhash: string;
+}
+
+/** By its numbers: a profile's name can say "sRGB" of a wider gamut's tone curve. */
+function isSrgb(profile: Buffer): boolean {
+  return Object.entries(SRGB_PRIMARIES).every(([tag, expected]) => {
+    const entry = profile.indexOf(tag);
+    if (entry < 0 || entry + 8 > profile.length) return false;
+    const at = profile.readUInt32BE(entry + 4) + 8;
+    return (
+      at + 4 <= profile.length && Math.abs(profile.readInt32BE(at) / 0x10000 - expected) < 0.005
+    );
+  });
+}
+
+/** Whether the image would be turned or tinted if its tags were simply removed. */
+function dependsOnTags({ orientation = 1, space, icc }: Metadata): boolean {
+  return orientation !== 1 || space === 'cmyk' || (icc !== undefined && !isSrgb(icc));
+}
+
+async function previews(jpeg: Buffer): Promise<Pick<PreparedImage, 'thumb' | 'thumbhash'>> {
+  // Only a decode finds damage inside a scan, so the thumbnail doubles as the check.
+  const { data, info } = await sharp(jpeg, { failOn: 'warning' })
+    .resize(THUMB_SHORT_EDGE_PIXELS, THUMB_SHORT_EDGE_PIXELS, {
+      fit: 'outside',
+      withoutEnlargement: true,
+    })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  const [thumb, tiny] = await Promise.all([
+    sharp(data, { raw }).jpeg({ quality: THUMB_QUALITY }).toBuffer(),
+    sharp(data, { raw })
+      .resize(THUMBHASH_EDGE_PIXELS, THUMBHASH_EDGE_PIXELS, { fit: 'inside', kernel: 'linear' })
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  ]);
+  const thumbhash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
+  return { thumb, thumbhash: Buffer.from(thumbhash).toString('base64') };
+}
+
+export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
+  const stripped = withoutMetadata(upload);
+  try {
+    const metadata = await sharp(upload, { limitInputPixels: false }).metadata();
+    if (Math.max(metadata.width, metadata.height) > limits.uploadEdgePixels) {
+      throw new Refusal(
+        'image_too_large',
+        `An image may be ${limits.uploadEdgePixels} px on its longest edge.`,
+      );
+    }
+    const full = dependsOnTags(metadata)
+      ? await sharp(upload, { failOn: 'warning' })
+          .autoOrient()
+          .jpeg({ quality: REDRAWN_QUALITY })
+          .toBuffer()
+      : stripped;
+    return { full, ...metadata.autoOrient, ...(await previews(full)) };
+  } catch (error) {
+    throw error instanceof Refusal ? error : damaged();
+  }
+}

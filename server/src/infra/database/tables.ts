@@ -1,0 +1,92 @@
+/** Only types that SQLite and PostgreSQL treat alike: text, 0/1 flags, and instants in milliseconds. */
+
+import type { Precision } from '@family/core';
+import type { Kysely } from 'kysely';
+
+export type Flag = 0 | 1;
+
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+export interface UserRow {
+  id: string;
+  authId: string;
+  email: string;
+  /** Whether a mailed code, or Google, has shown that the address is this person's. */
+  emailProved: Flag;
+  passwordHash: string | null;
+  googleSubject: string | null;
+  displayName: string;
+  aiConsent: Flag;
+  aiConsentAt: number | null;
+  createdAt: number;
+  deletionState: 'active' | 'deleting';
+  changeCount: number;
+  photoCount: number;
+}
+
+export interface PhotoRow {
+  ownerId: string;
+  id: string;
+  version: number;
+  storageFileId: string;
+  sourceHash: string;
+  width: number;
+  height: number;
+  thumbhash: string;
+  takenAt: string | null;
+  takenAtPrecision: Precision | null;
+  needsDate: Flag;
+  fileDateDoubted: Flag;
+  /** JSON. */
+  fileDate: string | null;
+  fileName: string | null;
+  albumName: string | null;
+  addedAt: number;
+  addedOn: string;
+  pickOrder: number;
+  story: string | null;
+  storyRevision: number;
+  storySavedAt: number;
+  /** JSON. */
+  storyConflicts: string;
+}
+
+/** A text that is no longer the story, or a refused one that a person has settled. */
+export interface StoryVersionRow {
+  id: string;
+  ownerId: string;
+  photoId: string;
+  /** Null records that the story was cleared. */
+  text: string | null;
+  savedAt: number;
+  /** The revision that its save named, by which a repeat of that save is recognised. */
+  editedRevision: number | null;
+  /** The story's revision when this text became a version. */
+  retiredAtRevision: number;
+}
+
+export type JobKind = 'remove_files';
+
+export interface JobRow {
+  kind: JobKind;
+  subject: string;
+  dueAt: number;
+  claims: number;
+}
+
+export interface Tables {
+  installation: { formatVersion: number; epoch: string };
+  users: UserRow;
+  sessions: { tokenHash: string; userId: string; revoked: Flag; createdAt: number };
+  /** Tied to no one: they only let a phone learn that its account is gone. */
+  erasedTokens: { tokenHash: string };
+  resetCodes: { userId: string; codeHash: string; expiresAt: number; triesLeft: number };
+  attempts: { subjectHash: string; scope: string; count: number; resetsAt: number };
+  photos: PhotoRow;
+  deletedPhotos: { ownerId: string; id: string; version: number };
+  storyVersions: StoryVersionRow;
+  jobs: JobRow;
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

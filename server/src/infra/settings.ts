@@ -1,0 +1,67 @@
+/** Settings are environment variables, checked once at start. An empty one counts as unset. */
+
+import { resolve } from 'node:path';
+
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+const PORT_RULE = 'must be a whole number from 0 to 65535';
+
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const googleClient = z
+  .string()
+  .regex(/^((web|ios|android)=)?[^=]+$/, 'takes entries such as web=ID,ios=ID,android=ID')
+  .transform((entry) => {
+    const [id = '', platform = 'web'] = entry.split('=').reverse();
+    return { platform, id };
+  });
+
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'takes the addresses or CIDR ranges of your proxies',
+});
+
+const schema = z.object({
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65535, PORT_RULE)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .default(envPaths('family-memorial-photo', { suffix: '' }).data),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
+    .optional(),
+  MAIL_FROM: z.string().default('Family Memorial Photo <no-reply@localhost>'),
+  GOOGLE_CLIENT_IDS: list.pipe(z.array(googleClient)).default([]),
+  GOOGLE_ISSUER: z.url('must be an address').default('https://accounts.google.com'),
+  GOOGLE_KEYS_URL: z
+    .url('must be an address')
+    .default('https://www.googleapis.com/oauth2/v3/certs'),
+  TRUSTED_PROXIES: list.pipe(z.array(proxy)).default([]),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
+    .default('warn'),
+});
+
+export type Settings = z.infer<typeof schema>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new Error(
+    result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '),
+  );
+}

@@ -1,0 +1,60 @@
+/** Opens the server's parts and joins the features to them. */
+
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { accountRoutes, requireSignIn } from './features/accounts/routes';
+import { removeFiles } from './features/photos/files';
+import { photoRoutes } from './features/photos/routes';
+import type { Api } from './http/api';
+import { createApi, type LogStream } from './http/create-api';
+import { serveWebApp } from './http/web-app';
+import { openDatabase } from './infra/database/open';
+import { startJobRunner } from './infra/jobs';
+import { diskStore } from './infra/media/disk';
+import type { Services } from './infra/services';
+import type { Settings } from './infra/settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  /** The folder that holds the browser build. */
+  webRoot: string;
+  now?: () => number;
+  logStream?: LogStream;
+}
+
+/** Closing `api` finishes the requests in flight, then closes everything else. */
+export async function openServer({
+  settings,
+  webRoot,
+  now = Date.now,
+  logStream,
+}: ServerOptions): Promise<{ api: Api; services: Services }> {
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const api = await createApi(settings, logStream);
+  const { db, scrub } = await openDatabase(settings);
+  const media = diskStore(join(settings.DATA_DIR, 'media'));
+  const jobs = startJobRunner({
+    db,
+    now,
+    handlers: {
+      remove_files: (storageFileId) => removeFiles(media, storageFileId),
+    },
+    onError: (err) => api.log.error({ err }, 'A background job failed and will be tried again.'),
+  });
+  const services = { settings, db, scrub, media, jobs, now };
+  api.addHook('onClose', async () => {
+    await jobs.stop();
+    await db.destroy();
+  });
+
+  requireSignIn(api, services);
+  accountRoutes(api, services);
+  photoRoutes(api, services);
+
+  const open = { config: { isPublic: true } };
+  api.get('/health', open, () => ({ status: 'ok' }));
+  api.get('/openapi.json', open, () => api.swagger());
+  await serveWebApp(api, webRoot);
+  return { api, services };
+}
