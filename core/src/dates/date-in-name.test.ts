@@ -1,16 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { dateInName } from './date-in-name';
+import { isoDate } from './partial-date';
 
 const TODAY = '2026-06-15';
-const LENGTH = { year: 4, month: 7, day: 10 };
 
 function summary(name) {
   const found = dateInName(name, TODAY);
   if (!found) return null;
-  return [found.date.slice(0, LENGTH[found.precision]), found.time, found.source]
-    .filter(Boolean)
-    .join(' ');
+  return [isoDate(found), found.time, found.source].filter(Boolean).join(' ');
 }
 
 describe('dateInName', () => {

@@ -1,8 +1,8 @@
 import { limits } from '../limits';
 import { searchKey } from '../text/search-key';
-import { dateMentions, type DateMention } from './date-mentions';
+import { dateMentions, surestReading, type DateMention } from './date-mentions';
 import { isCounter, withoutCameraCounters, withoutIds } from './name-noise';
-import { dateParts, dateProblem, partialDate } from './partial-date';
+import { dateParts, dateProblem } from './partial-date';
 import type { FileDate, FileDateSource } from './photo-date';
 import { clockTime, localWallClock } from './wall-clock';
 
@@ -48,16 +48,15 @@ function timeOf(key: string, { start, end }: DateMention): string | undefined {
 }
 
 function mentionedDate(key: string, mention: DateMention, today: string): FileDate | null {
-  const [date, otherReading] = mention.readings.filter((reading) => !dateProblem(reading, today));
+  const date = surestReading(mention, today);
   if (!date) return null;
-  if (date.precision !== 'day') {
+  if (mention.readings[0]?.precision !== 'day') {
     const isInWords = /[^\d_./–-]/.test(key.slice(mention.start, mention.end));
     const isDoubtful = !isInWords && isCounter(key.slice(0, mention.start), key.slice(mention.end));
     return isDoubtful ? null : { ...date, source: 'name' };
   }
   const source = stampSource(key) ?? 'name';
-  if (otherReading) return { ...partialDate({ year: dateParts(date).year }), source };
-  const time = timeOf(key, mention);
+  const time = date.precision === 'day' && timeOf(key, mention);
   return { ...date, ...(time && { time }), source };
 }
 

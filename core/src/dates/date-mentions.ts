@@ -1,7 +1,7 @@
 /** The one reader of dates in text. Typed dates, file names and stories each sift what it finds. */
 
 import { MONTH_WORD, monthOfWord } from './month-words';
-import { partialDate, type PartialDate } from './partial-date';
+import { dateParts, dateProblem, partialDate, type PartialDate } from './partial-date';
 
 export interface DateMention {
   /** Day first, then month first, where both could be meant. They may be impossible or in the future. */
@@ -97,4 +97,10 @@ export function dateMentions(key: string): DateMention[] {
     unread = unread.replace(pattern, hidden);
   }
   return mentions;
+}
+
+/** What is certain when nobody can be asked: of an ambiguous day and month, only the year. */
+export function surestReading({ readings }: DateMention, today: string): PartialDate | null {
+  const [date = null, other] = readings.filter((candidate) => !dateProblem(candidate, today));
+  return other ? partialDate({ year: dateParts(other).year }) : date;
 }

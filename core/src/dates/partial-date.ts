@@ -37,6 +37,11 @@ export function dateParts({ date, precision }: PartialDate): DateParts {
   return precision === 'month' ? { year, month } : { year, month, day };
 }
 
+/** `1970`, `1985-06` or `1971-12-16`. */
+export function isoDate({ date, precision }: PartialDate): string {
+  return date.slice(0, { year: 4, month: 7, day: 10 }[precision]);
+}
+
 export function daysInMonth(year: number, month: number): number {
   if (month !== 2) return [4, 6, 9, 11].includes(month) ? 30 : 31;
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;

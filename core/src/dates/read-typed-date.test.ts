@@ -2,12 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { toBanglaDigits } from '../text/digits';
-import { dateProblem, partialDate } from './partial-date';
+import { dateProblem, isoDate, partialDate } from './partial-date';
 import { readTypedDate } from './read-typed-date';
 
-const LENGTH = { year: 4, month: 7, day: 10 };
-const read = (text) =>
-  readTypedDate(text).map(({ date, precision }) => date.slice(0, LENGTH[precision]));
+const read = (text) => readTypedDate(text).map(isoDate);
 
 describe('readTypedDate', () => {
   it.each([
