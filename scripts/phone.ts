@@ -14,7 +14,7 @@ function networkAddress(): string {
 }
 
 const host = process.env.HOST ?? networkAddress();
-const port = process.env.PORT ?? '8080';
+const port = process.env.PORT ?? '3000';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `http://${host}:${port}`;
 console.log(`The phone will use the server at ${serverUrl}. Anyone on this network can reach it.`);
 
