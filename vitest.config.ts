@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,6 +7,10 @@ export default defineConfig({
     projects: [
       { test: { name: 'core', include: ['core/**/*.test.ts'] } },
       { test: { name: 'server', include: ['server/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
+        test: { name: 'sync', include: ['app/test/sync/*.test.ts'], testTimeout: 180_000 },
+      },
     ],
   },
 });

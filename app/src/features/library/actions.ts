@@ -5,7 +5,7 @@ import type { ShrunkImage } from '@/platform/staged-files';
 
 import type { Transition } from './library';
 import { currentLibrary } from './open-library';
-import { moveWork } from './outbox/departures';
+import { followTwin, moveWork } from './outbox/departures';
 import * as edits from './outbox/edits';
 import * as uploads from './outbox/uploads';
 import { drop, putDraft } from './store/tables';
@@ -44,14 +44,10 @@ export const keepDraft = (
   draft: Omit<Draft, 'order'>,
   replacesIds: readonly string[] = [],
 ): Promise<boolean> =>
-  change((tables, stamp) => {
-    // The photo may have turned out to be a twin since the editor opened.
-    const photoId = tables.receipts.get(draft.photoId)?.photoId ?? draft.photoId;
-    return [
-      putDraft({ ...draft, photoId, order: stamp().order }),
-      ...replacesIds.map((id) => drop('drafts', id)),
-    ];
-  });
+  change((tables, stamp) => [
+    putDraft({ ...followTwin(tables, draft), order: stamp().order }),
+    ...replacesIds.map((id) => drop('drafts', id)),
+  ]);
 
 export const discardDrafts = (draftIds: readonly string[]): Promise<boolean> =>
   change(() => draftIds.map((id) => drop('drafts', id)));

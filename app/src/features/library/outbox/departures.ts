@@ -45,3 +45,8 @@ export function moveWork(tables: Tables, fromId: string, toId: string): Write[] 
     }),
   ];
 }
+
+/** A screen can still name a picked photo just after it turned out to be another one. */
+export function followTwin<Edit extends { photoId: string }>(tables: Tables, edit: Edit): Edit {
+  return { ...edit, photoId: tables.receipts.get(edit.photoId)?.photoId ?? edit.photoId };
+}

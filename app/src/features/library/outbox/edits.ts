@@ -21,7 +21,7 @@ import {
   type Write,
 } from '../store/tables';
 import type { Change, LibraryPhoto, StoryBase } from '../types';
-import { strandTexts } from './departures';
+import { followTwin, strandTexts } from './departures';
 
 export interface DateSetting {
   photoId: string;
@@ -74,12 +74,16 @@ function dateChange(
 }
 
 export function setDates(tables: Tables, stamp: Stamp, settings: readonly DateSetting[]): Write[] {
-  return forEachShown(tables, settings, (photo, changes, { date, replaces = takenDate(photo) }) => [
-    ...(isSameDate(date, takenDate(photo))
-      ? []
-      : [dateChange(stamp, photo.id, asTakenAt(date), replaces)]),
-    ...dropAll(parked(changes, 'date')),
-  ]);
+  return forEachShown(
+    tables,
+    settings.map((setting) => followTwin(tables, setting)),
+    (photo, changes, { date, replaces = takenDate(photo) }) => [
+      ...(isSameDate(date, takenDate(photo))
+        ? []
+        : [dateChange(stamp, photo.id, asTakenAt(date), replaces)]),
+      ...dropAll(parked(changes, 'date')),
+    ],
+  );
 }
 
 export function doubtDates(tables: Tables, stamp: Stamp, photoIds: readonly string[]): Write[] {
@@ -102,7 +106,7 @@ export function dismissRefusal(
 }
 
 export function saveStory(tables: Tables, stamp: Stamp, save: StorySave): Write[] {
-  const { photoId, text, base, settles = [], draftIds = [] } = save;
+  const { photoId, text, base, settles = [], draftIds = [] } = followTwin(tables, save);
   const change: Change = {
     ...stamp(),
     kind: 'story',
