@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { PhotoImage, type LibraryPhoto } from '@/features/library';
+import { useFormat } from '@/lib/format';
+import { color, radius, size, space } from '@/lib/tokens';
+
+import { excerptOf } from '../search/excerpt';
+import { storyType } from './story-type';
+
+interface Props {
+  photo: LibraryPhoto;
+  terms: readonly string[];
+  onOpen: (photoId: string) => void;
+}
+
+const THUMB_SIZE = 72;
+
+export const SearchResult = memo(function SearchResult({
+  photo,
+  terms,
+  onOpen,
+}: Props): ReactElement {
+  const format = useFormat();
+  const excerpt = excerptOf(photo.story ?? '', terms) ?? excerptOf(photo.fileName ?? '', terms);
+  return (
+    <Touchable style={styles.row} onPress={() => onOpen(photo.id)} testID="search-result">
+      <PhotoImage photo={photo} size="thumb" style={styles.thumb} />
+      <View style={styles.words}>
+        <Text variant="smallStrong">{format.date(photo.shown)}</Text>
+        <NativeText style={styles.excerpt} numberOfLines={excerpt ? undefined : 2}>
+          {excerpt?.map(({ text, isMatch }, position) =>
+            isMatch ? (
+              <NativeText key={position} style={styles.match} testID="search-match">
+                {text}
+              </NativeText>
+            ) : (
+              text
+            ),
+          ) ?? photo.story}
+        </NativeText>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    width: '100%',
+    maxWidth: size.reading,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    gap: space.md,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.sm,
+    backgroundColor: color.field,
+  },
+  words: { flex: 1 },
+  excerpt: { ...storyType, fontSize: 17, lineHeight: 28 },
+  match: { backgroundColor: color.ink, color: color.page },
+});

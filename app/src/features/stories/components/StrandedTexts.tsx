@@ -1,0 +1,42 @@
+import { isBlank } from '@family/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useLibrary } from '@/features/library';
+import { size, space } from '@/lib/tokens';
+
+import { RemoveDraftButton } from './RemoveDraftButton';
+import { TextCard } from './TextCard';
+
+/** What was written for photos that have since been deleted elsewhere. */
+export function StrandedTexts(): ReactElement | null {
+  const { t } = useTranslation();
+  const drafts = useLibrary(
+    useShallow((state) =>
+      state.drafts.filter(({ photoId, text }) => !state.byId.has(photoId) && !isBlank(text)),
+    ),
+  );
+  if (drafts.length === 0) return null;
+  return (
+    <View style={styles.texts}>
+      {drafts.map(({ id, text }) => (
+        <TextCard key={id} caption={t('stories.stranded')} text={text} testID="stranded-text">
+          <RemoveDraftButton draftId={id} />
+        </TextCard>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: {
+    width: '100%',
+    maxWidth: size.reading,
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import type { LibraryPhoto } from '@/features/library';
+
+import { searchEntries, searchPhotos, searchTerms } from '../search/search-index';
+
+export interface Search {
+  terms: string[];
+  /** Null when nothing is being searched for. */
+  found: LibraryPhoto[] | null;
+}
+
+/** `isExpected` makes the keys ahead of the first keystroke; someone who only reads never pays for them. */
+export function useSearch(
+  photos: readonly LibraryPhoto[],
+  query: string,
+  isExpected: boolean,
+): Search {
+  const needsKeys = isExpected || query !== '';
+  const entries = useMemo(() => (needsKeys ? searchEntries(photos) : []), [photos, needsKeys]);
+  return useMemo(() => {
+    const terms = searchTerms(query);
+    return { terms, found: terms.length > 0 ? searchPhotos(entries, query) : null };
+  }, [entries, query]);
+}

@@ -1,0 +1,5 @@
+export { StoriesView } from './components/StoriesView';
+export { StoryEditor } from './components/StoryEditor';
+export { StrandedTexts } from './components/StrandedTexts';
+export { useExport } from './hooks/useExport';
+export { useStoryEditor, type StoryEditing } from './hooks/useStoryEditor';
