@@ -4,6 +4,8 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { accountRoutes, requireSignIn } from './features/accounts/routes';
+import { eraseAccount } from './features/erasure/erase';
+import { erasureRoutes } from './features/erasure/routes';
 import { removeFiles } from './features/photos/files';
 import { photoRoutes } from './features/photos/routes';
 import type { Api } from './http/api';
@@ -11,6 +13,7 @@ import { createApi, type LogStream } from './http/create-api';
 import { serveWebApp } from './http/web-app';
 import { openDatabase } from './infra/database/open';
 import { startJobRunner } from './infra/jobs';
+import { createMailer } from './infra/mail';
 import { diskStore } from './infra/media/disk';
 import type { Services } from './infra/services';
 import type { Settings } from './infra/settings';
@@ -34,15 +37,18 @@ export async function openServer({
   const api = await createApi(settings, logStream);
   const { db, scrub } = await openDatabase(settings);
   const media = diskStore(join(settings.DATA_DIR, 'media'));
+  const mail = createMailer(settings, (line) => api.log.warn(line));
+  const parts = { settings, db, scrub, media, mail, now };
   const jobs = startJobRunner({
     db,
     now,
     handlers: {
       remove_files: (storageFileId) => removeFiles(media, storageFileId),
+      erase_account: (userId) => eraseAccount(parts, userId),
     },
     onError: (err) => api.log.error({ err }, 'A background job failed and will be tried again.'),
   });
-  const services = { settings, db, scrub, media, jobs, now };
+  const services = { ...parts, jobs };
   api.addHook('onClose', async () => {
     await jobs.stop();
     await db.destroy();
@@ -51,6 +57,7 @@ export async function openServer({
   requireSignIn(api, services);
   accountRoutes(api, services);
   photoRoutes(api, services);
+  erasureRoutes(api, services);
 
   const open = { config: { isPublic: true } };
   api.get('/health', open, () => ({ status: 'ok' }));

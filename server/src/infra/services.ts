@@ -1,5 +1,6 @@
 import type { Database } from './database/open';
 import type { JobRunner } from './jobs';
+import type { Mailer } from './mail';
 import type { MediaStore } from './media/store';
 import type { Settings } from './settings';
 
@@ -7,6 +8,7 @@ import type { Settings } from './settings';
 export interface Services extends Database {
   settings: Settings;
   media: MediaStore;
+  mail: Mailer;
   jobs: JobRunner;
   now(): number;
 }

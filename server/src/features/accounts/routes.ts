@@ -1,13 +1,27 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import * as contract from '@family/core/contract';
+import type { FastifyReply } from 'fastify';
 
 import type { Api } from '../../http/api';
 import type { Services } from '../../infra/services';
+import { requireAttempt } from './attempts';
+import { googleSignIn } from './google';
+import { mailResetCode, resetPassword } from './password-reset';
 import { signIn, signUp } from './passwords';
 import { endSession, identifyCaller } from './sessions';
 import { activeUser, asUser, editProfile } from './users';
 
 /** A ceiling on hashing work for each address, with room for a whole mobile network behind one. */
 const config = { isPublic: true, rateLimit: { max: 1200, timeWindow: 60_000 } };
+
+/** Asking for a code always takes this long, whether or not there is a letter to send. */
+const FORGOT_ANSWER_MS = 300;
+
+/** Also asks a browser to drop the images that it has cached. */
+export function answerSignedOut(reply: FastifyReply): FastifyReply {
+  return reply.code(204).header('clear-site-data', '"cache"').send();
+}
 
 /** Runs before any body is read, on every route that does not call itself public. */
 export function requireSignIn(api: Api, { db }: Services): void {
@@ -41,9 +55,35 @@ export function accountRoutes(api: Api, services: Services): void {
     ({ body, ip }) => signIn(services, body, ip),
   );
 
+  const signInWithGoogle = googleSignIn(services);
+  api.post(
+    '/auth/google',
+    { config, schema: { body: contract.googleSignInBody, response } },
+    ({ body }) => signInWithGoogle(body.idToken),
+  );
+
+  api.post(
+    '/auth/forgot',
+    { config, schema: { body: contract.forgotPasswordBody } },
+    async ({ body, ip, log }, reply) => {
+      await requireAttempt(services, { subject: body.email, scope: `forgot ${ip}` });
+      mailResetCode(services, body.email, body.language ?? 'en').catch((err: unknown) =>
+        log.error({ err }, 'A reset code could not be mailed.'),
+      );
+      await delay(FORGOT_ANSWER_MS);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/reset',
+    { config, schema: { body: contract.resetPasswordBody, response } },
+    ({ body, ip }) => resetPassword(services, body, ip),
+  );
+
   api.post('/auth/logout', async ({ caller }, reply) => {
     await endSession(db, caller);
-    return reply.code(204).send();
+    return answerSignedOut(reply);
   });
 
   api.get('/me', { schema: { response: { 200: contract.user } } }, async ({ caller }) =>

@@ -13,6 +13,12 @@ import { readUploadForm } from './upload-form';
 const params = contract.idParams;
 const photoOrClash = { 200: contract.photo, 409: contract.photoErrorBody };
 
+/** A browser may keep an image, but can use its copy only with the token that fetched it. */
+const IMAGE_CACHING = {
+  'cache-control': 'private, max-age=31536000, immutable',
+  vary: 'Authorization',
+};
+
 function keyOf({ caller, params }: { caller: Caller; params: { id: string } }): PhotoKey {
   return { ownerId: caller.userId, id: params.id };
 }
@@ -86,8 +92,7 @@ export function photoRoutes(api: Api, services: Services): void {
         const { storageFileId } = await requirePhoto(db, keyOf(request));
         const bytes = await media.read(mediaKey(storageFileId, size));
         if (!bytes) throw noSuchPhoto();
-        // The app keeps its own copies, which it wipes at sign-out. An HTTP cache would outlive that.
-        return reply.type('image/jpeg').header('cache-control', 'private, no-store').send(bytes);
+        return reply.type('image/jpeg').headers(IMAGE_CACHING).send(bytes);
       },
     );
   }

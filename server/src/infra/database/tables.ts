@@ -65,7 +65,7 @@ export interface StoryVersionRow {
   retiredAtRevision: number;
 }
 
-export type JobKind = 'remove_files';
+export type JobKind = 'remove_files' | 'erase_account';
 
 export interface JobRow {
   kind: JobKind;
