@@ -10,9 +10,9 @@ export type TabParams = {
 
 export type RootStackParams = {
   Welcome: undefined;
-  SignIn: undefined;
   SignUp: undefined;
-  ResetPassword: { email?: string } | undefined;
+  ResetPassword: undefined;
+  FirstAiConsent: undefined;
   AiConsent: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Photo: { photoId: string };

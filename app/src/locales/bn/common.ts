@@ -8,6 +8,7 @@ export const common = {
   retry: 'আবার চেষ্টা করুন',
   save: 'সংরক্ষণ করুন',
   loading: 'লোড হচ্ছে',
+  language: 'ভাষা',
   offline: 'আপনি অফলাইনে আছেন।',
   offlineBanner: 'সংযোগ নেই। আপনার কাজ এই ডিভাইসে রাখা আছে।',
 };

@@ -1,14 +1,19 @@
 /** Model-written Bangla. Typed as the English, so a missing translation does not compile. */
 
 import type { en } from '../en';
+import { auth, consent } from './auth';
 import { calendar, common, tabs } from './common';
 import { errors } from './errors';
 import { stories } from './stories';
+import { settings } from './settings';
 
 export const bn: typeof en = {
+  auth,
   calendar,
   common,
+  consent,
   errors,
   stories,
+  settings,
   tabs,
 };

@@ -8,6 +8,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   loading: 'Loading',
+  language: 'Language',
   offline: "You're offline.",
   offlineBanner: 'No connection. Your work is kept on this device.',
 };

@@ -1,11 +1,16 @@
+import { auth, consent } from './auth';
 import { calendar, common, tabs } from './common';
 import { errors } from './errors';
 import { stories } from './stories';
+import { settings } from './settings';
 
 export const en = {
+  auth,
   calendar,
   common,
+  consent,
   errors,
   stories,
+  settings,
   tabs,
 };

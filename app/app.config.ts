@@ -1,0 +1,57 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+
+const APP_ID = process.env.APP_ID ?? 'app.familymemorialphoto';
+const RECORD_STORAGE_MB = 512;
+const photosPermission = 'Add family photos, and sort them by the dates that they were taken.';
+
+/** Android caps AsyncStorage at 6 MB, which a few hundred long stories would fill. */
+function withRoomForRecords(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradle) => {
+    gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(RECORD_STORAGE_MB),
+    );
+    return gradle;
+  });
+}
+
+export default withRoomForRecords({
+  name: 'Family Memorial Photo',
+  slug: 'family-memorial-photo',
+  version: '0.1.0',
+  // Google returns from sign-in to a scheme named after the app's id.
+  scheme: APP_ID,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'light',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // A copy in the phone's cloud backup would outlive sign-out and account deletion.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#000000' },
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_AUDIO',
+      'android.permission.READ_MEDIA_VIDEO',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    [
+      'expo-image-picker',
+      { photosPermission, cameraPermission: false, microphonePermission: false },
+    ],
+    [
+      'expo-media-library',
+      { photosPermission, savePhotosPermission: false, granularPermissions: ['photo'] },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'bn'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon.png', backgroundColor: '#000000', imageWidth: 200 },
+    ],
+  ],
+});

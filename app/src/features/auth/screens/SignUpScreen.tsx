@@ -1,0 +1,67 @@
+import { emailProblem, limits, passwordProblem, requiredTextProblem } from '@family/core';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
+import { Header } from '@/components/Header';
+import { Headline } from '@/components/Headline';
+import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/lib/routes';
+
+import { authApi } from '../api/auth-api';
+import { EmailField } from '../components/EmailField';
+import { NameField } from '../components/NameField';
+import { PasswordField } from '../components/PasswordField';
+import { useSubmit } from '../hooks/useSubmit';
+import { beginSession, useSession } from '../store/session';
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+  const { t } = useTranslation();
+  const email = useSession((session) => session.typedEmail);
+  const [displayName, setDisplayName] = useState('');
+  const [password, setPassword] = useState('');
+  const emailInput = useRef<ComponentRef<typeof TextInput>>(null);
+  const passwordInput = useRef<ComponentRef<typeof TextInput>>(null);
+  const form = useSubmit(
+    {
+      name: requiredTextProblem(displayName.trim(), limits.displayNameLength),
+      email: emailProblem(email),
+      password: passwordProblem(password),
+    },
+    () => authApi.signUp({ displayName, email, password }).then(beginSession),
+  );
+  return (
+    <Screen dark scroll header={<Header onBack={() => navigation.popTo('Welcome')} />}>
+      <Headline lead={t('auth.signUpLead')} accent={t('auth.signUpAccent')} />
+      <NameField
+        value={displayName}
+        onChangeText={setDisplayName}
+        error={form.errorOf('name')}
+        enterKeyHint="next"
+        onSubmitEditing={() => emailInput.current?.focus()}
+      />
+      <EmailField
+        ref={emailInput}
+        error={form.errorOf('email')}
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <PasswordField
+        isNew
+        ref={passwordInput}
+        value={password}
+        onChangeText={setPassword}
+        error={form.errorOf('password')}
+        onSubmitEditing={form.submit}
+      />
+      <ErrorText>{form.failure}</ErrorText>
+      <Button
+        label={t('auth.createAccount')}
+        onPress={form.submit}
+        busy={form.busy}
+        testID="sign-up"
+      />
+    </Screen>
+  );
+}

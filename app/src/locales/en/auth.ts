@@ -1,0 +1,42 @@
+export const auth = {
+  welcomeLead: 'Every photo keeps',
+  welcomeAccent: 'its story.',
+  tagline: "A private home for your family's memories.",
+  expired: 'Please sign in again. Your unsent work is still on this device.',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{least}} characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  name: 'Your name',
+  nameHint: 'Relatives see this name, never your email. Up to {{most}} characters.',
+  signIn: 'Sign in',
+  google: 'Continue with Google',
+  createAccount: 'Create account',
+  signUpLead: 'Begin your',
+  signUpAccent: "family's album.",
+  forgot: 'Forgot password?',
+  resetLead: 'Choose a',
+  resetAccent: 'new password.',
+  resetIntro: "We'll email you a six-digit code.",
+  sendCode: 'Send the code',
+  codeSent:
+    'If {{email}} has an account, a code is on its way. A new password signs your other devices out.',
+  code: 'Code from the email',
+  newPassword: 'New password',
+  setPassword: 'Save and sign in',
+  noCode: 'No code? Ask again',
+};
+
+export const consent = {
+  lead: 'See a photo with',
+  accent: 'fresh eyes.',
+  intro:
+    'With your permission, AI writes a short daily reflection on a photo. Everything else works without it.',
+  photoSent: 'Your newest photo is sent to an AI model.',
+  storiesStay: 'Your stories are never sent.',
+  mayBeWrong: 'Reflections are AI-generated and may be inaccurate.',
+  undo: 'You can change this in Settings at any time.',
+  allow: 'Allow',
+  notNow: 'Not now',
+};

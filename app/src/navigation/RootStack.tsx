@@ -1,0 +1,57 @@
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import {
+  AiConsentScreen,
+  FirstAiConsentScreen,
+  ResetPasswordScreen,
+  SignUpScreen,
+  useProfileRefresh,
+  useSession,
+  WelcomeScreen,
+} from '@/features/auth';
+import { DeleteAccountScreen } from '@/features/settings';
+import type { RootStackParams } from '@/lib/routes';
+
+import { HiddenWhenCovered } from './HiddenWhenCovered';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<RootStackParams>();
+
+const screenOptions: StackNavigationOptions = {
+  headerShown: false,
+  // A browser gives a detached list no size, and the list then mounts every row that it has.
+  detachPreviousScreen: false,
+  // Lists scroll inside the screen, not the browser's page.
+  cardStyle: { flex: 1 },
+};
+
+export function RootStack(): ReactElement {
+  const userId = useSession((session) => session.user?.id);
+  const isNewUser = useSession((session) => session.isNewUser);
+  useProfileRefresh();
+  return (
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
+    >
+      {!userId && (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </Stack.Group>
+      )}
+      {userId && isNewUser && (
+        <Stack.Screen name="FirstAiConsent" component={FirstAiConsentScreen} />
+      )}
+      {userId && !isNewUser && (
+        <Stack.Group navigationKey={userId}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="AiConsent" component={AiConsentScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

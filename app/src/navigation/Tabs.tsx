@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { SettingsScreen } from '@/features/settings';
+import type { TabParams } from '@/lib/routes';
+
+import { HiddenWhenCovered } from './HiddenWhenCovered';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
+      // As in the root stack: a detached list would mount every row.
+      detachInactiveScreens={false}
+    >
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

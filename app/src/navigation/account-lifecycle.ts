@@ -1,0 +1,46 @@
+/** The one place where an account opens on this device, closes, and is wiped from it. */
+
+import { Image } from 'expo-image';
+
+import { endSession, markWiped, restoreSession, useSession } from '@/features/auth';
+import { closeLibrary, openLibrary, wipeLibrary } from '@/features/library';
+import { onUnauthorized } from '@/lib/http';
+import { queryClient } from '@/lib/query-client';
+import { tokenStore } from '@/platform/token';
+
+function open(userId: string): void {
+  openLibrary(userId);
+}
+
+/** Stops all work for the account, and keeps what it has stored. */
+async function close(): Promise<void> {
+  queryClient.clear();
+  await closeLibrary();
+}
+
+async function wipe(userId: string): Promise<void> {
+  await wipeLibrary(userId);
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await markWiped(userId);
+}
+
+/** Follows the session from launch on. Resolves once the stored account, if any, is open. */
+export async function followAccount(): Promise<void> {
+  // Steps take turns, so that a quick sign-in cannot open what is still being wiped.
+  let steps = Promise.resolve();
+  const inTurn = (step: () => void | Promise<void>): void => {
+    steps = steps.then(step).catch(console.error);
+  };
+
+  useSession.subscribe(({ user, wipesOwed }, before) => {
+    if (user?.id === before.user?.id && wipesOwed.length <= before.wipesOwed.length) return;
+    if (before.user) inTurn(close);
+    wipesOwed.forEach((userId) => inTurn(() => wipe(userId)));
+    if (user) inTurn(() => open(user.id));
+  });
+  onUnauthorized((code) => void endSession(code === 'account_deleted' ? 'deleted' : 'expired'));
+  tokenStore.watch?.(() => void restoreSession());
+
+  await restoreSession();
+  await steps;
+}

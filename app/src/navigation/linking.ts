@@ -1,0 +1,31 @@
+/** Each screen's address in a browser, which gives Back, Forward and reload their meaning. */
+
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+
+import type { RootStackParams } from '@/lib/routes';
+
+export const linking: LinkingOptions<RootStackParams> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    // A screen opened by its address still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      SignUp: 'sign-up',
+      ResetPassword: 'reset-password',
+      FirstAiConsent: 'start',
+      Tabs: {
+        screens: {
+          Photos: 'photos',
+          Settings: 'settings',
+        },
+      },
+      Photo: 'photos/:photoId',
+      AiConsent: 'ai-consent',
+      DeleteAccount: 'delete-account',
+    },
+  },
+};
