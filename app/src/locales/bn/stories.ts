@@ -52,7 +52,6 @@ export const stories: typeof english = {
   removeBody: 'এর আর কোনো কপি নেই। রাখতে চাইলে আগে কপি করে নিন।',
   otherDraft: 'এই গল্পের আরেকটি খসড়া',
   append: 'গল্পে যোগ করুন',
-  nextWithout: 'গল্প ছাড়া পরের ছবি',
   book: {
     added: 'যোগ হয়েছে {{date}}',
     emptyTitle: 'এখনো কোনো গল্প নেই',

@@ -50,7 +50,6 @@ export const stories = {
   removeBody: 'This is its only copy. Copy it first if you want to keep it.',
   otherDraft: 'Another draft of this story',
   append: 'Add to the story',
-  nextWithout: 'Next without a story',
   book: {
     added: 'Added {{date}}',
     emptyTitle: 'No stories yet',

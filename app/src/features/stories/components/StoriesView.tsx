@@ -22,8 +22,6 @@ interface Props {
   onOpenPhoto: (photoId: string) => void;
 }
 
-/** Clears the floating buttons of the screen that holds this view. */
-const FOOT_SPACE = 96;
 const keepsNoPosition = { disabled: true };
 const idOf = ({ id }: LibraryPhoto): string => id;
 
@@ -137,5 +135,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     gap: space.sm,
   },
-  list: { paddingBottom: FOOT_SPACE },
+  list: { paddingBottom: space.xxl },
 });

@@ -4,25 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { confirm } from '@/components/confirm';
-import { useLibrary, type LibraryPhoto } from '@/features/library';
+import type { LibraryPhoto } from '@/features/library';
 import { space } from '@/lib/tokens';
 
-import { nextWithoutStory } from '../editing/next-without-story';
 import type { StoryEditing } from '../hooks/useStoryEditor';
 import { VersionsSheet } from './VersionsSheet';
 
 export interface StoryEditorProps {
   editor: StoryEditing;
   photo: LibraryPhoto;
-  /** Shows another photo in place of this one, for "Next without a story". */
-  onOpenPhoto?: (photoId: string) => void;
 }
 
-export function StoryActions({ editor, photo, onOpenPhoto }: StoryEditorProps): ReactElement {
+export function StoryActions({ editor, photo }: StoryEditorProps): ReactElement {
   const { t } = useTranslation();
   const [showsVersions, setShowsVersions] = useState(false);
-  const photos = useLibrary((state) => state.photos);
-  const nextId = onOpenPhoto && nextWithoutStory(photos, photo.id);
 
   const confirmLosingDraft = (): Promise<boolean> =>
     confirm({
@@ -44,14 +39,6 @@ export function StoryActions({ editor, photo, onOpenPhoto }: StoryEditorProps): 
 
   return (
     <View style={styles.actions}>
-      {!!nextId && (
-        <Chip
-          label={t('stories.nextWithout')}
-          icon="arrow-forward"
-          onPress={() => onOpenPhoto(nextId)}
-          testID="next-without-story"
-        />
-      )}
       {!!photo.storyRevision && (
         <Chip
           label={t('stories.versions.open')}
