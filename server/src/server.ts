@@ -8,6 +8,7 @@ import { eraseAccount } from './features/erasure/erase';
 import { erasureRoutes } from './features/erasure/routes';
 import { removeFiles } from './features/photos/files';
 import { photoRoutes } from './features/photos/routes';
+import { reflectionRoutes } from './features/reflections/routes';
 import type { Api } from './http/api';
 import { createApi, type LogStream } from './http/create-api';
 import { serveWebApp } from './http/web-app';
@@ -57,6 +58,7 @@ export async function openServer({
   requireSignIn(api, services);
   accountRoutes(api, services);
   photoRoutes(api, services);
+  reflectionRoutes(api, services);
   erasureRoutes(api, services);
 
   const open = { config: { isPublic: true } };

@@ -3,3 +3,4 @@
 export * from './accounts';
 export * from './fields';
 export * from './photos';
+export * from './reflections';

@@ -46,6 +46,16 @@ const schema = z.object({
   GOOGLE_KEYS_URL: z
     .url('must be an address')
     .default('https://www.googleapis.com/oauth2/v3/certs'),
+  AI_BASE_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+    .optional(),
+  AI_MODEL: z.string().optional(),
+  AI_API_KEY: z.string().optional(),
+  AI_TIMEOUT_SECONDS: z.coerce
+    .number('must be a number')
+    .positive('must be above 0')
+    .max(110, 'must be at most 110')
+    .default(90),
   TRUSTED_PROXIES: list.pipe(z.array(proxy)).default([]),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')

@@ -1,5 +1,6 @@
 import type { ColumnDefinitionBuilder } from 'kysely';
 
+import { createReflectionTables } from './reflection-tables';
 import type { Db } from './tables';
 
 type Column = ColumnDefinitionBuilder;
@@ -114,6 +115,7 @@ async function createPhotoTables({ schema }: Db): Promise<void> {
 export async function createFormat1(db: Db): Promise<void> {
   await createAccountTables(db);
   await createPhotoTables(db);
+  await createReflectionTables(db.schema);
   await db.schema
     .createTable('jobs')
     .addColumn('kind', 'text', required)

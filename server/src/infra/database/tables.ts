@@ -3,6 +3,8 @@
 import type { Precision } from '@family/core';
 import type { Kysely } from 'kysely';
 
+import type { ReflectionTables } from './reflection-tables';
+
 export type Flag = 0 | 1;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
@@ -74,7 +76,7 @@ export interface JobRow {
   claims: number;
 }
 
-export interface Tables {
+export interface Tables extends ReflectionTables {
   installation: { formatVersion: number; epoch: string };
   users: UserRow;
   sessions: { tokenHash: string; userId: string; revoked: Flag; createdAt: number };
