@@ -5,6 +5,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParams = {
   Photos: undefined;
+  Insight: undefined;
   Settings: undefined;
 };
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { InsightScreen } from '@/features/insight';
 import { SettingsScreen } from '@/features/settings';
 import type { TabParams } from '@/lib/routes';
 
@@ -18,6 +19,7 @@ export function Tabs(): ReactElement {
       // As in the root stack: a detached list would mount every row.
       detachInactiveScreens={false}
     >
+      <Tab.Screen name="Insight" component={InsightScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParams> = {
       Tabs: {
         screens: {
           Photos: 'photos',
+          Insight: 'insight',
           Settings: 'settings',
         },
       },

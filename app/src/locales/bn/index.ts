@@ -4,6 +4,7 @@ import type { en } from '../en';
 import { auth, consent } from './auth';
 import { calendar, common, tabs } from './common';
 import { errors } from './errors';
+import { insight } from './insight';
 import { stories } from './stories';
 import { settings } from './settings';
 
@@ -13,6 +14,7 @@ export const bn: typeof en = {
   common,
   consent,
   errors,
+  insight,
   stories,
   settings,
   tabs,

@@ -13,7 +13,7 @@ export const common = {
   offlineBanner: 'No connection. Your work is kept on this device.',
 };
 
-export const tabs = { Photos: 'Photos', Settings: 'Settings' };
+export const tabs = { Photos: 'Photos', Insight: 'Insight', Settings: 'Settings' };
 
 export const calendar = {
   day: '{{day}} {{month}} {{year}}',

@@ -1,6 +1,7 @@
 import { auth, consent } from './auth';
 import { calendar, common, tabs } from './common';
 import { errors } from './errors';
+import { insight } from './insight';
 import { stories } from './stories';
 import { settings } from './settings';
 
@@ -10,6 +11,7 @@ export const en = {
   common,
   consent,
   errors,
+  insight,
   stories,
   settings,
   tabs,

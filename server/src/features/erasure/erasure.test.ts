@@ -31,11 +31,12 @@ it('leaves nothing of the user in any table or file, and all of everyone else', 
   const before = { rows: await everyRow(), media: await server.files('media') };
 
   const { id, email, token, call, addPhoto, edit } = await server.signUp();
-  await call('PATCH', '/me', { displayName: 'SECRET name' });
+  await call('PATCH', '/me', { displayName: 'SECRET name', aiConsent: true });
   await addPhoto({ id: kept.id, fileName: 'SECRET.jpg', story: 'SECRET first' });
   await edit(kept.id, { story: 'SECRET second '.repeat(300), storyRevision: 0 });
   await edit(kept.id, { story: 'SECRET refused', storyRevision: 0 });
   await call('DELETE', `/photos/${(await addPhoto({ story: 'SECRET deleted' })).id}`);
+  expect((await call('POST', '/reflections', { timeZone: 'UTC' })).status).toBe(200);
   await server.post('/auth/login', { email, password: 'a wrong guess' });
   await server.post('/auth/forgot', { email });
   await vi.waitUntil(() => server.log.includes('a mail was written'), { timeout: 20_000 });

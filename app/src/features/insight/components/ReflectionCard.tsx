@@ -1,0 +1,77 @@
+import type { Reflection } from '@family/core/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { PhotoImage, usePhoto } from '@/features/library';
+import { useFormat } from '@/lib/format';
+import { color, radius, size, space } from '@/lib/tokens';
+
+interface Props {
+  reflection: Reflection;
+  isToday?: boolean;
+}
+
+export function ReflectionCard({ reflection, isToday }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const photo = usePhoto(reflection.photoId);
+  return (
+    <View testID="reflection" style={isToday ? styles.today : styles.earlier}>
+      {photo && (
+        <Touchable
+          aria-label={t('insight.openPhoto')}
+          onPress={() => navigation.navigate('Photo', { photoId: photo.id })}
+          style={styles.frame}
+        >
+          <PhotoImage
+            photo={photo}
+            size={isToday ? 'full' : 'thumb'}
+            style={
+              isToday
+                ? [styles.large, { aspectRatio: Math.max(1, photo.width / photo.height) }]
+                : styles.small
+            }
+          />
+        </Touchable>
+      )}
+      <View style={[styles.words, !isToday && styles.beside]}>
+        <Text variant="heading" testID="reflection-persona">
+          {t(`insight.personas.${reflection.persona}`)}
+        </Text>
+        {!isToday && (
+          <Text variant="small" tone="secondary">
+            {format.date({ date: reflection.localDate, precision: 'day' })}
+          </Text>
+        )}
+        <Text variant="reading" selectable>
+          {reflection.text}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {t(reflection.isSample ? 'insight.sampleNotice' : 'insight.notice')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  today: { gap: space.lg },
+  earlier: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingTop: space.lg,
+    borderTopWidth: size.hairline,
+    borderTopColor: color.hairline,
+  },
+  frame: { borderRadius: radius.md, overflow: 'hidden', backgroundColor: color.field },
+  large: { width: '100%' },
+  small: { width: 64, height: 64 },
+  words: { gap: space.xs },
+  beside: { flex: 1 },
+});
