@@ -6,6 +6,7 @@ import { endSession, markWiped, restoreSession, useSession } from '@/features/au
 import { closeLibrary, openLibrary, wipeLibrary } from '@/features/library';
 import { onUnauthorized } from '@/lib/http';
 import { queryClient } from '@/lib/query-client';
+import { removeSavedArchive } from '@/platform/save-archive';
 import { tokenStore } from '@/platform/token';
 
 function open(userId: string): void {
@@ -21,6 +22,7 @@ async function close(): Promise<void> {
 async function wipe(userId: string): Promise<void> {
   await wipeLibrary(userId);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  removeSavedArchive();
   await markWiped(userId);
 }
 

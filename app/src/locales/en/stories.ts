@@ -67,6 +67,7 @@ export const stories = {
   },
   export: {
     action: 'Export photos and stories',
+    about: 'One ZIP file, with an album that you can print',
     unsentTitle: 'Some work is not in the export yet',
     unsentBody:
       'Drafts, and photos or changes that are waiting to be sent, are only on this device. The export will leave them out.',

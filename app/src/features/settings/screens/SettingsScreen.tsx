@@ -11,6 +11,7 @@ import { useSession } from '@/features/auth';
 import { space } from '@/lib/tokens';
 
 import { AiRow } from '../components/AiRow';
+import { ExportRow } from '../components/ExportRow';
 import { NameSheet } from '../components/NameSheet';
 import { Row } from '../components/Row';
 import { useSignOut } from '../hooks/useSignOut';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactElement | null {
           <LanguageSwitch />
         </Row>
         <AiRow isAllowed={user.aiConsent} />
+        <ExportRow />
       </View>
       <View style={styles.section}>
         <Text variant="label" tone="secondary" role="heading">

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useExport } from '@/features/stories';
+
+import { Row } from './Row';
+
+export function ExportRow(): ReactElement {
+  const { t } = useTranslation();
+  const { start, progress } = useExport();
+  return (
+    <Row
+      icon="download-outline"
+      label={t('stories.export.action')}
+      detail={progress ?? t('stories.export.about')}
+      onPress={() => void start()}
+      testID="export"
+    />
+  );
+}
