@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { accountRoutes, requireSignIn } from './features/accounts/routes';
 import { eraseAccount } from './features/erasure/erase';
 import { erasureRoutes } from './features/erasure/routes';
+import { exportRoutes } from './features/export/routes';
 import { removeFiles } from './features/photos/files';
 import { photoRoutes } from './features/photos/routes';
 import { reflectionRoutes } from './features/reflections/routes';
@@ -59,6 +60,7 @@ export async function openServer({
   accountRoutes(api, services);
   photoRoutes(api, services);
   reflectionRoutes(api, services);
+  exportRoutes(api, services);
   erasureRoutes(api, services);
 
   const open = { config: { isPublic: true } };

@@ -36,6 +36,14 @@ async function createAccountTables({ schema }: Db): Promise<void> {
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+  await schema
+    .createTable('exportTickets')
+    .addColumn('ticketHash', 'text', key)
+    .addColumn('tokenHash', 'text', (column) =>
+      column.notNull().references('sessions.tokenHash').onDelete('cascade'),
+    )
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
   await schema.createTable('erasedTokens').addColumn('tokenHash', 'text', key).execute();
   await schema
     .createTable('resetCodes')

@@ -82,6 +82,7 @@ export interface Tables extends ReflectionTables {
   sessions: { tokenHash: string; userId: string; revoked: Flag; createdAt: number };
   /** Tied to no one: they only let a phone learn that its account is gone. */
   erasedTokens: { tokenHash: string };
+  exportTickets: { ticketHash: string; tokenHash: string; expiresAt: number };
   resetCodes: { userId: string; codeHash: string; expiresAt: number; triesLeft: number };
   attempts: { subjectHash: string; scope: string; count: number; resetsAt: number };
   photos: PhotoRow;
