@@ -11,6 +11,8 @@ const NOISE = [
   // Facebook and Instagram join several ids.
   /\d{5,}_\d{15,}[\d_]*/g,
   /received_\d{10,}/g,
+  // Two lone digits after a year are counts, as in "Eid 2001 1 2".
+  /(?<=\d{4} )\d \d(?!\d)/g,
   /\d{3,} ?[x×*] ?\d{3,}/g,
 ];
 
@@ -19,7 +21,7 @@ const CAMERA_COUNTER = /(?<![A-Za-z\d])(?!EID)[A-Z][A-Z\d_]{3}\d{4}(?![\d]|[-_.]
 const DEVICE_PREFIX =
   /(?:^|[^a-z])(?:[a-z]?img[a-z]?|dsc[a-z]?|dcim|pict|pano|mvi|dji|gopr|sam(?=_)|no|[b-df-hj-np-tv-xz]+(?=_))[ _(#.-]*$/;
 const GENERIC_WORD =
-  '(?:image|imag|photo|foto|picture|pic|scan(?:ned)?|screen ?shot|capture|snapshot|frame|page|file|document|doc|untitled|download|unnamed|copy|of|new|ছবি(?=[_(]| \\())';
+  '(?:images?|imag|photos?|foto|pictures?|pics?|scan(?:ned)?|screen ?shot|capture|snapshot|frame|page|file|document|doc|untitled|download|unnamed|copy|of|new|ছবি(?=[_(]| \\())';
 const ONLY_GENERIC_WORDS = new RegExp(`^(?:[ _(#.-]*${GENERIC_WORD})+[ _(#.-]*$`);
 const JOINED_TO_GENERIC_WORD = new RegExp(`(?:^|[^a-z])${GENERIC_WORD}$`);
 const JOINED_TO_CODE = /(?:^|[^a-z])(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]+)$|\d[a-z]+$/;
