@@ -12,7 +12,8 @@ interface Props {
 export function Headline({ lead, accent, variant = 'headline' }: Props): ReactElement {
   return (
     <Text variant={variant} role="heading" maxFontSizeMultiplier={1.4}>
-      {lead}{' '}
+      {lead}
+      {variant === 'display' ? '\n' : ' '}
       <Text variant={variant} accent>
         {accent}
       </Text>

@@ -65,7 +65,7 @@ export async function beginSession({ token, user, isNewUser }: SignedIn): Promis
   await tokenStore.clear();
   await store({ user, isNewUser });
   await tokenStore.write(token);
-  apply({ token, user, isNewUser, typedEmail: '', ending: null });
+  await update({ token, user, isNewUser, typedEmail: '', ending: null });
 }
 
 /** An expired session keeps the account's drafts and waiting work. The other endings do not. */

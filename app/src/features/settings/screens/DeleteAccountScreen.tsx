@@ -14,6 +14,8 @@ import { deleteAccount } from '@/features/auth';
 import { useErrorText } from '@/lib/error-text';
 import type { ScreenProps } from '@/lib/routes';
 
+import { ExportRow } from '../components/ExportRow';
+
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -27,6 +29,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen scroll header={<Header onBack={navigation.goBack} />}>
       <Headline lead={t('settings.deleteLead')} accent={t('settings.deleteAccent')} />
       <Text>{t('settings.deleteBody')}</Text>
+      <ExportRow />
       <TextField
         label={t('settings.typeWord')}
         value={typed}
