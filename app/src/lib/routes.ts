@@ -17,6 +17,8 @@ export type RootStackParams = {
   AiConsent: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Photo: { photoId: string };
+  NeedsDate: undefined;
+  DateRun: { photoId: string };
   DeleteAccount: undefined;
 };
 

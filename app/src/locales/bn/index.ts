@@ -3,19 +3,23 @@
 import type { en } from '../en';
 import { auth, consent } from './auth';
 import { calendar, common, tabs } from './common';
+import { dating } from './dating';
 import { errors } from './errors';
 import { insight } from './insight';
 import { stories } from './stories';
 import { settings } from './settings';
+import { timeline } from './timeline';
 
 export const bn: typeof en = {
   auth,
   calendar,
   common,
   consent,
+  dating,
   errors,
   insight,
   stories,
   settings,
   tabs,
+  timeline,
 };

@@ -1,18 +1,22 @@
 import { auth, consent } from './auth';
 import { calendar, common, tabs } from './common';
+import { dating } from './dating';
 import { errors } from './errors';
 import { insight } from './insight';
 import { stories } from './stories';
 import { settings } from './settings';
+import { timeline } from './timeline';
 
 export const en = {
   auth,
   calendar,
   common,
   consent,
+  dating,
   errors,
   insight,
   stories,
   settings,
   tabs,
+  timeline,
 };

@@ -1,0 +1,12 @@
+import type * as phone from './arrow-keys';
+
+export const onArrowKey: typeof phone.onArrowKey = (listener) => {
+  const handle = ({ key, target, altKey, metaKey, ctrlKey }: KeyboardEvent): void => {
+    const isTyping = target instanceof Element && target.matches('input, textarea');
+    if (isTyping || altKey || metaKey || ctrlKey || document.querySelector('[aria-modal]')) return;
+    if (key === 'ArrowLeft') listener(-1);
+    if (key === 'ArrowRight') listener(1);
+  };
+  document.addEventListener('keydown', handle);
+  return () => document.removeEventListener('keydown', handle);
+};
