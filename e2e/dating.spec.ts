@@ -138,7 +138,10 @@ test('a date set on another device stays until the person chooses theirs', async
   await signIn(page, account);
   await tile(page, print).click();
   await typeDate(page, '1975');
-  await api.call('PATCH', `/photos/${print.id}`, { takenAt: '1980-01-01', takenAtPrecision: 'year' });
+  await api.call('PATCH', `/photos/${print.id}`, {
+    takenAt: '1980-01-01',
+    takenAtPrecision: 'year',
+  });
   await page.getByTestId('save-photo').click();
 
   await expect(page.getByRole('button', { name: 'Keep 1980' })).toBeVisible();

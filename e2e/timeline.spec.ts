@@ -28,7 +28,10 @@ test('check 2: a photo dated June 1985 moves to that month, below the newer ones
 }) => {
   await signIn(page, account);
   const days = ['2021-03-04', '2019-08-09', '2023-01-31'];
-  await pickPhotos(page, await Promise.all(days.map((taken) => jpegFile(`${taken}.jpg`, { taken }))));
+  await pickPhotos(
+    page,
+    await Promise.all(days.map((taken) => jpegFile(`${taken}.jpg`, { taken }))),
+  );
   await expect.poll(async () => (await api.photos()).length).toBe(3);
   const stored = await api.photos();
   const [march, august, january] = days.map((day) => stored.find((p) => p.fileDate?.date === day)!);

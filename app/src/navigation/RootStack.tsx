@@ -11,6 +11,7 @@ import {
   WelcomeScreen,
 } from '@/features/auth';
 import { DeleteAccountScreen } from '@/features/settings';
+import { DateRunScreen, NeedsDateScreen, PhotoScreen } from '@/features/timeline';
 import type { RootStackParams } from '@/lib/routes';
 
 import { HiddenWhenCovered } from './HiddenWhenCovered';
@@ -48,6 +49,9 @@ export function RootStack(): ReactElement {
       {userId && !isNewUser && (
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="NeedsDate" component={NeedsDateScreen} />
+          <Stack.Screen name="DateRun" component={DateRunScreen} />
           <Stack.Screen name="AiConsent" component={AiConsentScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>

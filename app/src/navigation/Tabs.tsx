@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { InsightScreen } from '@/features/insight';
 import { SettingsScreen } from '@/features/settings';
+import { PhotosScreen } from '@/features/timeline';
 import type { TabParams } from '@/lib/routes';
 
 import { HiddenWhenCovered } from './HiddenWhenCovered';
@@ -20,6 +21,7 @@ export function Tabs(): ReactElement {
       detachInactiveScreens={false}
     >
       <Tab.Screen name="Insight" component={InsightScreen} />
+      <Tab.Screen name="Photos" component={PhotosScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

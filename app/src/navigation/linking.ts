@@ -25,6 +25,8 @@ export const linking: LinkingOptions<RootStackParams> = {
         },
       },
       Photo: 'photos/:photoId',
+      NeedsDate: 'needs-a-date',
+      DateRun: 'needs-a-date/:photoId',
       AiConsent: 'ai-consent',
       DeleteAccount: 'delete-account',
     },
