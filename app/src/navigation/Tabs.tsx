@@ -20,8 +20,8 @@ export function Tabs(): ReactElement {
       // As in the root stack: a detached list would mount every row.
       detachInactiveScreens={false}
     >
-      <Tab.Screen name="Insight" component={InsightScreen} />
       <Tab.Screen name="Photos" component={PhotosScreen} />
+      <Tab.Screen name="Insight" component={InsightScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
