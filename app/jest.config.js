@@ -8,6 +8,7 @@ const shippedAsSource = [
   '@react-navigation',
   '@shopify/flash-list',
   '@noble',
+  'image-dimensions',
   'standard-navigation',
 ];
 

@@ -3,6 +3,7 @@
 import { Image } from 'expo-image';
 
 import { endSession, markWiped, restoreSession, useSession } from '@/features/auth';
+import { runImports, wipeImports } from '@/features/importing';
 import { closeLibrary, openLibrary, wipeLibrary } from '@/features/library';
 import { onUnauthorized } from '@/lib/http';
 import { queryClient } from '@/lib/query-client';
@@ -21,6 +22,7 @@ async function close(): Promise<void> {
 
 async function wipe(userId: string): Promise<void> {
   await wipeLibrary(userId);
+  await wipeImports(userId);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   removeSavedArchive();
   await markWiped(userId);
@@ -34,6 +36,7 @@ export async function followAccount(): Promise<void> {
     steps = steps.then(step).catch(console.error);
   };
 
+  runImports();
   useSession.subscribe(({ user, wipesOwed }, before) => {
     if (user?.id === before.user?.id && wipesOwed.length <= before.wipesOwed.length) return;
     if (before.user) inTurn(close);

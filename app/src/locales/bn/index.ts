@@ -6,6 +6,7 @@ import { calendar, common, tabs } from './common';
 import { dating } from './dating';
 import { errors } from './errors';
 import { insight } from './insight';
+import { importing } from './importing';
 import { stories } from './stories';
 import { settings } from './settings';
 import { timeline } from './timeline';
@@ -18,6 +19,7 @@ export const bn: typeof en = {
   dating,
   errors,
   insight,
+  importing,
   stories,
   settings,
   tabs,

@@ -3,6 +3,7 @@ import { calendar, common, tabs } from './common';
 import { dating } from './dating';
 import { errors } from './errors';
 import { insight } from './insight';
+import { importing } from './importing';
 import { stories } from './stories';
 import { settings } from './settings';
 import { timeline } from './timeline';
@@ -15,6 +16,7 @@ export const en = {
   dating,
   errors,
   insight,
+  importing,
   stories,
   settings,
   tabs,

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { doubtDates, useLibrary } from '@/features/library';
+import { color, floatingShadow, radius, size, space } from '@/lib/tokens';
+
+import { clearSummary } from '../imports';
+import { prefer, useImport } from '../store/import-state';
+
+export interface SummaryActions {
+  onSetOneDate: (photoIds: string[]) => void;
+  onShowUndated: () => void;
+}
+
+export function ImportSummary({ onSetOneDate, onShowUndated }: SummaryActions): ReactElement {
+  const { t } = useTranslation();
+  const { receipts, byId } = useLibrary();
+  const { skippedCount, knowsAboutOriginals } = useImport();
+  const addedIds = receipts.flatMap(({ outcome, photoId }) => (outcome === 'added' ? photoId : []));
+  const added = addedIds.flatMap((id) => byId.get(id) ?? []);
+  const undatedIds = added.flatMap(({ id, needsDate }) => (needsDate ? id : []));
+  const trustsAnyFile = added.some(({ needsDate, takenAt }) => !needsDate && !takenAt);
+  const counts = [
+    ['added', addedIds.length],
+    ['alreadyHere', receipts.length - addedIds.length],
+    ['needDate', undatedIds.length],
+    ['skipped', skippedCount],
+  ] as const;
+  const line = counts
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(`importing.summary.${key}`, { count }))
+    .join(', ');
+
+  function dismiss(): void {
+    if (added.length > 0) prefer({ knowsAboutOriginals: true });
+    void clearSummary();
+  }
+
+  return (
+    <View style={styles.card} testID="import-summary">
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="smallStrong" role="status">
+            {line}
+          </Text>
+          {!knowsAboutOriginals && added.length > 0 && (
+            <Text variant="caption" tone="secondary">
+              {t('importing.summary.originals')}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={dismiss}
+          testID="close-summary"
+        />
+      </View>
+      {(trustsAnyFile || undatedIds.length > 0) && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.actions}
+        >
+          {trustsAnyFile && (
+            <Chip
+              label={t('importing.summary.oldPrints')}
+              onPress={() => void doubtDates(addedIds)}
+            />
+          )}
+          {undatedIds.length > 0 && (
+            <Chip label={t('importing.summary.showUndated')} onPress={onShowUndated} />
+          )}
+          {undatedIds.length > 1 && (
+            <Chip
+              label={t('importing.summary.setOneDate')}
+              onPress={() => onSetOneDate(undatedIds)}
+            />
+          )}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '100%',
+    maxWidth: size.form,
+    alignSelf: 'center',
+    borderRadius: radius.lg,
+    backgroundColor: color.page,
+    boxShadow: floatingShadow,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  words: { flex: 1, paddingVertical: space.md, gap: space.xs },
+  actions: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.sm },
+});

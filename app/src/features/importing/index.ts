@@ -1,0 +1,5 @@
+export { AddPhotosButton } from './components/AddPhotosButton';
+export { ImportProgress } from './components/ImportProgress';
+export { runImports } from './imports';
+export { wipeImports } from './store/imported-assets';
+export { useFailureText } from './hooks/useFailureText';

@@ -1,0 +1,62 @@
+/** Writes a group of readings to the outbox. A duplicate ends here, before it ever has a tile. */
+
+import {
+  discardUploads,
+  finishAsDuplicate,
+  replaceUpload,
+  updateUploads,
+  useLibrary,
+  type Upload,
+} from '@/features/library';
+
+import { countSkipped } from '../store/import-state';
+import { sourceOf, type Reading } from './read-pick';
+
+export interface ReadUpload {
+  upload: Upload;
+  reading: Reading;
+}
+
+/** One that failed before it was hashed is known by its name and size. */
+function isEarlierTry(failed: Upload, upload: Upload, sourceHash: string): boolean {
+  if (failed.sourceHash) return failed.sourceHash === sourceHash;
+  const [before, now] = [sourceOf(failed), sourceOf(upload)];
+  if (before.assetId) return before.assetId === now.assetId;
+  return failed.fileName === upload.fileName && before.byteCount === now.byteCount;
+}
+
+export async function settleReadings(group: readonly ReadUpload[]): Promise<void> {
+  const { photos, uploads } = useLibrary.getState();
+  const waitingIds = new Set(uploads.map(({ photoId }) => photoId));
+  const failed = uploads.filter(({ parked }) => parked);
+  const hashes = new Set(group.map(({ reading }) => 'facts' in reading && reading.sourceHash));
+  const idByHash = new Map<string, string>();
+  for (const { id, sourceHash, uploadState } of photos)
+    if (sourceHash && uploadState !== 'failed' && hashes.has(sourceHash))
+      idByHash.set(sourceHash, id);
+
+  const steps: Parameters<typeof updateUploads>[0][number][] = [];
+  const skippedIds: string[] = [];
+  const followUps: (() => Promise<boolean>)[] = [];
+  for (const { upload, reading } of group) {
+    const { photoId } = upload;
+    if (!waitingIds.has(photoId)) continue;
+    if (reading.kind === 'skipped') skippedIds.push(photoId);
+    else if (reading.kind === 'failed') steps.push({ photoId, parked: reading.reason });
+    else {
+      const { sourceHash, facts, source } = reading;
+      const keptId = idByHash.get(sourceHash) ?? photoId;
+      idByHash.set(sourceHash, keptId);
+      if (keptId === photoId) steps.push({ photoId, sourceHash, facts, source });
+      else followUps.push(() => finishAsDuplicate(photoId, keptId));
+      for (const earlier of failed.filter((each) => isEarlierTry(each, upload, sourceHash)))
+        followUps.push(() => replaceUpload(earlier.photoId, keptId));
+    }
+  }
+  countSkipped(skippedIds.length);
+  await Promise.all([
+    updateUploads(steps),
+    skippedIds.length > 0 && discardUploads(skippedIds),
+    ...followUps.map((followUp) => followUp()),
+  ]);
+}

@@ -1,0 +1,26 @@
+/** Makes an upright JPEG without tags, no larger than the server takes and never enlarged. */
+
+import { limits } from '@family/core';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { JPEG_QUALITY } from './jpeg-quality';
+import type { ImageFormat, Shrunk } from './picking.types';
+
+/** A cheap phone has memory for one decoded photo. */
+export const SHRINKS_AT_ONCE: number = 1;
+
+type Shrink = (image: string | Blob, format: ImageFormat) => Promise<Shrunk>;
+
+export const shrink: Shrink = async (image) => {
+  const edge = limits.uploadEdgePixels;
+  const context = ImageManipulator.manipulate(image as string, { maxWidth: edge, maxHeight: edge });
+  try {
+    const decoded = await context.renderAsync();
+    const { uri, width, height } = await decoded
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => decoded.release());
+    return { image: uri, width, height };
+  } finally {
+    context.release();
+  }
+};
