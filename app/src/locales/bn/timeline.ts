@@ -40,7 +40,7 @@ export const timeline = {
   discardTitle: 'তারিখ সংরক্ষণ না করেই যাবেন?',
   discardBody: 'ছবিতে আগের তারিখটিই থাকবে।',
   discard: 'চলে যান',
-  uploadFailed: 'ছবিটি আপলোড হয়নি',
+  uploadFailed: 'ছবিটি আপলোড হয়নি।',
   needAttention_one: '{{count}}টি ছবিতে আপনার সিদ্ধান্ত দরকার',
   needAttention_other: '{{count}}টি ছবিতে আপনার সিদ্ধান্ত দরকার',
 };

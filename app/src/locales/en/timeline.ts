@@ -42,7 +42,7 @@ export const timeline = {
   discardTitle: 'Leave without saving the date?',
   discardBody: 'The photo will keep its earlier date.',
   discard: 'Leave',
-  uploadFailed: 'This photo has not been uploaded',
+  uploadFailed: 'This photo has not been uploaded.',
   needAttention_one: '{{count}} photo needs your attention',
   needAttention_other: '{{count}} photos need your attention',
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Question } from '@/components/Question';
+import { useFailureText } from '@/features/importing';
 import { dismissRefusal, updateUploads, type LibraryPhoto } from '@/features/library';
 
 interface Props {
@@ -13,9 +14,11 @@ interface Props {
 /** An upload that failed, or a delete that was refused, and what can be done about it. */
 export function PhotoQuestions({ photo, onDelete }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const failureText = useFailureText();
   if (photo.uploadFailure) {
+    const title = `${t('timeline.uploadFailed')} ${failureText(photo.uploadFailure)}`;
     return (
-      <Question title={t('timeline.uploadFailed')} testID="upload-failed">
+      <Question title={title} testID="upload-failed">
         <Button
           compact
           label={t('common.retry')}

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { BulkDating } from '@/features/dating';
+import { AddPhotosButton, ImportProgress } from '@/features/importing';
 import { refreshLibrary, useLibrary } from '@/features/library';
 import { StoriesView } from '@/features/stories';
 import { space } from '@/lib/tokens';
@@ -83,6 +84,13 @@ export function PhotosScreen(): ReactElement {
         ) : (
           <NoPhotos />
         )}
+        <View style={[styles.add, (selection.isActive || view === 'stories') && styles.hidden]}>
+          <AddPhotosButton />
+        </View>
+        <ImportProgress
+          onSetOneDate={setDatingIds}
+          onShowUndated={() => navigation.navigate('NeedsDate')}
+        />
       </View>
       <BulkDating
         photoIds={datingIds}
