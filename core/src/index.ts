@@ -8,6 +8,7 @@ export * from './dates/years-in-text';
 export * from './errors';
 export * from './limits';
 export * from './text/digits';
+export * from './text/invite-code';
 export * from './text/length';
 export * from './text/search-key';
 export * from './text/storable';

@@ -4,6 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { accountRoutes, requireSignIn } from './features/accounts/routes';
+import { campfireRoutes } from './features/campfires/routes';
 import { eraseAccount } from './features/erasure/erase';
 import { erasureRoutes } from './features/erasure/routes';
 import { exportRoutes } from './features/export/routes';
@@ -59,6 +60,7 @@ export async function openServer({
   requireSignIn(api, services);
   accountRoutes(api, services);
   photoRoutes(api, services);
+  campfireRoutes(api, services);
   reflectionRoutes(api, services);
   exportRoutes(api, services);
   erasureRoutes(api, services);

@@ -39,6 +39,15 @@ export async function requireAttempt(services: Services, allowance: Allowance): 
   throw new Refusal('too_many_attempts', 'Too many tries. Wait 15 minutes.');
 }
 
+/** For a right guess that must not excuse the wrong ones before it. */
+export async function refundAttempt(db: Db, { subject, scope }: Allowance): Promise<void> {
+  await db
+    .updateTable('attempts')
+    .set((row) => ({ count: row('count', '-', 1) }))
+    .where((where) => where.and({ subjectHash: sha256(subject), scope }))
+    .execute();
+}
+
 /** With no scope, forgets everything counted about the subject. */
 export async function forgetAttempts(
   db: Db,

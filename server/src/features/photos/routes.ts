@@ -4,8 +4,9 @@ import type { Api, Caller } from '../../http/api';
 import type { Services } from '../../infra/services';
 import { deletePhoto, editDates, editPhoto } from './edits';
 import { readFeed } from './feed';
-import { imageSizes, mediaKey } from './files';
-import { asPhoto, noSuchPhoto, requirePhoto, type PhotoKey } from './records';
+import { imageSizes } from './files';
+import { asPhoto, requirePhoto, type PhotoKey } from './records';
+import { sendImage } from './send-image';
 import { listStoryVersions } from './stories';
 import { addPhoto } from './upload';
 import { readUploadForm } from './upload-form';
@@ -90,9 +91,7 @@ export function photoRoutes(api: Api, services: Services): void {
       { schema: { params }, compress: false },
       async (request, reply) => {
         const { storageFileId } = await requirePhoto(db, keyOf(request));
-        const bytes = await media.read(mediaKey(storageFileId, size));
-        if (!bytes) throw noSuchPhoto();
-        return reply.type('image/jpeg').headers(IMAGE_CACHING).send(bytes);
+        return sendImage(reply.headers(IMAGE_CACHING), media, storageFileId, size);
       },
     );
   }

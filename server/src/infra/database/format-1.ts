@@ -1,15 +1,6 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
-
+import { key, ofUser, required, unique } from './columns';
 import { createReflectionTables } from './reflection-tables';
 import type { Db } from './tables';
-
-type Column = ColumnDefinitionBuilder;
-
-const required = (column: Column): Column => column.notNull();
-const key = (column: Column): Column => column.notNull().primaryKey();
-const unique = (column: Column): Column => column.notNull().unique();
-const ofUser = (column: Column): Column =>
-  column.notNull().references('users.id').onDelete('cascade');
 
 async function createAccountTables({ schema }: Db): Promise<void> {
   await schema

@@ -1,6 +1,6 @@
 /** Only types that SQLite and PostgreSQL treat alike: text, 0/1 flags, and instants in milliseconds. */
 
-import type { Precision } from '@family/core';
+import type { EntryKind, Precision, SubjectType } from '@family/core';
 import type { Kysely } from 'kysely';
 
 import type { ReflectionTables } from './reflection-tables';
@@ -67,6 +67,30 @@ export interface StoryVersionRow {
   retiredAtRevision: number;
 }
 
+export interface CampfireRow {
+  id: string;
+  hostId: string;
+  title: string;
+  subjectType: SubjectType;
+  inviteCode: string;
+  state: 'lit' | 'closed';
+  createdAt: number;
+  changeCount: number;
+}
+
+export interface EntryRow {
+  id: string;
+  campfireId: string;
+  position: number;
+  authorId: string;
+  kind: EntryKind;
+  text: string;
+  /** One of the author's photos. It outlasts the photo, which is how a removal is known. */
+  photoId: string | null;
+  createdAt: number;
+  editedAt: number | null;
+}
+
 export type JobKind = 'remove_files' | 'erase_account';
 
 export interface JobRow {
@@ -88,6 +112,9 @@ export interface Tables extends ReflectionTables {
   photos: PhotoRow;
   deletedPhotos: { ownerId: string; id: string; version: number };
   storyVersions: StoryVersionRow;
+  campfires: CampfireRow;
+  memberships: { campfireId: string; userId: string; joinedAt: number };
+  entries: EntryRow;
   jobs: JobRow;
 }
 
