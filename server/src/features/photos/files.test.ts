@@ -1,0 +1,39 @@
+import { writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import { expect, it, vi } from 'vitest';
+
+import { refusal, useServer } from '../../../test/harness';
+
+const server = useServer();
+
+it('clears an upload that never committed, and never a file merely for having no row', async () => {
+  const { addPhoto, upload } = await server.signUp();
+  await addPhoto();
+  await writeFile(join(dirname((await server.files('media'))[0]), 'unknown.jpg'), 'not ours');
+  const before = await server.files('media');
+
+  // Both files get written, and then the request halts as if its process had died.
+  const { media, jobs } = server.services;
+  const { put } = media;
+  let written = 0;
+  let resume = () => {};
+  const halt = new Promise<void>((resolve) => (resume = resolve));
+  vi.spyOn(media, 'put').mockImplementation(async (key, bytes) => {
+    await put(key, bytes);
+    written++;
+    await halt;
+  });
+  const halted = upload();
+  await vi.waitUntil(() => written === 2, { timeout: 20_000 });
+  await jobs.runDue();
+  expect(await server.files('media')).toHaveLength(before.length + 2);
+
+  server.clockOffsetMs += 10 * 60_000;
+  await jobs.runDue();
+  expect(await server.files('media')).toEqual(before);
+
+  // Were it only slow, it must not now commit a row whose files are gone.
+  resume();
+  expect(await halted).toMatchObject(refusal(503, 'unavailable'));
+});
