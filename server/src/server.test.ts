@@ -31,6 +31,7 @@ describe('every route', () => {
       '/auth/options',
       '/auth/reset',
       '/auth/signup',
+      '/export/tickets/{ticket}',
       '/health',
       '/openapi.json',
     ]);
@@ -42,7 +43,7 @@ describe('every route', () => {
     expect(guarded.length).toBeGreaterThanOrEqual(13);
     for (const { method, path } of guarded) {
       for (const call of [anyone, server.withToken('unknown')]) {
-        expect(await call(method, path.replace('{id}', id)), `${method} ${path}`).toMatchObject(
+        expect(await call(method, path.replace(/{\w+}/g, id)), `${method} ${path}`).toMatchObject(
           refusal(401, 'unauthorized'),
         );
       }
@@ -54,6 +55,8 @@ describe('every route', () => {
     const photo = await owner.addPhoto({ story: 'SECRET' });
     const attempt = {
       story: 'taken over',
+      title: 'taken over',
+      text: 'taken over',
       storyRevision: 0,
       edits: [{ id: photo.id, takenAt: '1999-01-01' }],
     };
@@ -64,7 +67,7 @@ describe('every route', () => {
       const { call } = await server.signUp();
       const answer = await call(
         method,
-        path.replace('{id}', photo.id),
+        path.replace(/{\w+}/g, photo.id),
         method === 'GET' ? undefined : attempt,
       );
       expect(answer.bytes.includes('SECRET'), `${method} ${path}`).toBe(false);
