@@ -28,7 +28,13 @@ function serve(PORT = '0') {
   child.stdout.on('data', (text) => (output.out += text));
   child.stderr.on('data', (text) => (output.error += text));
   const address = () =>
-    vi.waitUntil(() => /http:\S+(?=\n)/.exec(output.out)?.[0], { timeout: 60_000 });
+    vi.waitUntil(
+      () => {
+        if (child.exitCode !== null) throw new Error(output.error);
+        return /http:\S+(?=\n)/.exec(output.out)?.[0];
+      },
+      { timeout: 60_000 },
+    );
   return { child, output, address, ended: once(child, 'close') };
 }
 

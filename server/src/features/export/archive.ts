@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 
 import type { Language } from '@family/core';
-import { withOwnTags } from '@family/core/file-facts';
+import { withOwnTags } from '@family/core/with-own-tags';
 
 import type { Services } from '../../infra/services';
 import { mediaKey } from '../photos/files';
