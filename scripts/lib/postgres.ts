@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import {
   chownSync,
   existsSync,
@@ -10,10 +9,10 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
+import { freePorts } from './ports';
 import { findProgram, isRoot } from './programs';
 
 /** Debian keeps the server's programs off PATH, in a folder for each version. */
@@ -27,14 +26,6 @@ function programsFolder(): string {
   );
   if (!initdb) throw new Error("PostgreSQL's initdb is not on PATH. Install PostgreSQL first.");
   return dirname(realpathSync(initdb));
-}
-
-async function freePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -66,7 +57,7 @@ export async function startPostgres(): Promise<string> {
     '--no-sync',
   ]);
 
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const options = `-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=300`;
   call('pg_ctl', ['-l', 'log', '-o', options, '-w', 'start']);
   process.once('exit', () => {

@@ -1,7 +1,6 @@
 /** Opens the server's parts and joins the features to them. */
 
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { accountRoutes, requireSignIn } from './features/accounts/routes';
 import { campfireRoutes } from './features/campfires/routes';
@@ -17,7 +16,7 @@ import { serveWebApp } from './http/web-app';
 import { openDatabase } from './infra/database/open';
 import { startJobRunner } from './infra/jobs';
 import { createMailer } from './infra/mail';
-import { diskStore } from './infra/media/disk';
+import { openMedia } from './infra/media/open';
 import type { Services } from './infra/services';
 import type { Settings } from './infra/settings';
 
@@ -39,7 +38,7 @@ export async function openServer({
   await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   const api = await createApi(settings, logStream);
   const { db, scrub } = await openDatabase(settings);
-  const media = diskStore(join(settings.DATA_DIR, 'media'));
+  const media = openMedia(settings);
   const mail = createMailer(settings, (line) => api.log.warn(line));
   const parts = { settings, db, scrub, media, mail, now };
   const jobs = startJobRunner({

@@ -1,4 +1,4 @@
-/** A real server for one test file: on SQLite, or on PostgreSQL when TEST_DATABASE_URL is set. */
+/** A real server for one test file: on SQLite, or on PostgreSQL and S3 under `test:cluster`. */
 
 import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
@@ -9,12 +9,14 @@ import pg from 'pg';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect } from 'vitest';
 
-import { readSettings } from '../src/infra/settings';
+import { s3Client } from '../src/infra/media/s3';
+import { readSettings, type Settings } from '../src/infra/settings';
 import { openServer } from '../src/server';
 
 type Environment = Record<string, string>;
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
+const s3Settings = process.env.TEST_S3_SETTINGS;
 
 export const PASSWORD = 'correct horse';
 
@@ -29,6 +31,7 @@ export async function freshStorage() {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'family-test-'));
   const schema = `test_${randomBytes(8).toString('hex')}`;
   const environment: Environment = { DATA_DIR };
+  if (s3Settings) Object.assign(environment, JSON.parse(s3Settings), { S3_PREFIX: `${schema}/` });
   if (clusterUrl) {
     await onCluster(`create schema ${schema}`);
     const url = new URL(clusterUrl);
@@ -40,6 +43,21 @@ export async function freshStorage() {
     if (clusterUrl) await onCluster(`drop schema ${schema} cascade`);
   }
   return { environment, dispose };
+}
+
+async function keysInBucket(settings: Settings, after = ''): Promise<string[]> {
+  const query = new URLSearchParams({
+    'list-type': '2',
+    prefix: settings.S3_PREFIX,
+    'start-after': after,
+  });
+  const listing = await (
+    await s3Client(settings).fetch(`${settings.S3_ENDPOINT}/${settings.S3_BUCKET}?${query}`)
+  ).text();
+  const keys = [...listing.matchAll(/<Key>(.+?)<\/Key>/g)].map(([, key]) => key);
+  return listing.includes('<IsTruncated>true')
+    ? [...keys, ...(await keysInBucket(settings, keys.at(-1)))]
+    : keys;
 }
 
 export function picture(width = 64, height = 48) {
@@ -143,7 +161,9 @@ export class TestServer {
 
   /** Paths of the files under the data folder, or under one of its folders. */
   async files(folder = '') {
-    const { DATA_DIR } = this.services.settings;
+    const { settings } = this.services;
+    const { DATA_DIR, S3_BUCKET } = settings;
+    if (folder === 'media' && S3_BUCKET) return keysInBucket(settings);
     const entries = await readdir(DATA_DIR, { recursive: true, withFileTypes: true });
     return entries
       .filter((entry) => entry.isFile() && entry.parentPath.startsWith(join(DATA_DIR, folder)))

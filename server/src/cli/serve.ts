@@ -8,8 +8,6 @@ import { openServer } from '../server';
 const WEB_ROOT = import.meta.url.endsWith('.ts') ? '../../../dist/web' : './web';
 
 export async function serve(settings: Settings): Promise<void> {
-  // Whatever the server creates, SQLite's files included, is readable by this user only.
-  process.umask(0o077);
   const webRoot = fileURLToPath(new URL(WEB_ROOT, import.meta.url));
   const { api } = await openServer({ settings, webRoot });
   try {

@@ -1,9 +1,12 @@
 /** Background work is rows in the database, claimed with a lease. Every job is safe to repeat. */
 
+import { randomUUID } from 'node:crypto';
+
 import type { Db, JobKind, JobRow } from './database/tables';
 
 const LEASE_MS = 60_000;
 const POLL_MS = 10_000;
+const HOLD_MS = 30 * 60_000;
 
 export type JobHandlers = Record<JobKind, (subject: string) => Promise<void>>;
 export type Job = Pick<JobRow, 'kind' | 'subject'>;
@@ -38,6 +41,31 @@ export async function cancelJob(db: Db, job: Job): Promise<boolean> {
   return numDeletedRows > 0;
 }
 
+/** Every job removes files, so a backup holds them all. The hold of a backup that died runs out. */
+export async function withJobsHeld<Result>(db: Db, task: () => Promise<Result>): Promise<Result> {
+  const id = randomUUID();
+  const lease = (): { expiresAt: number } => ({ expiresAt: Date.now() + HOLD_MS });
+  await db
+    .insertInto('jobHolds')
+    .values({ id, ...lease() })
+    .execute();
+  // A renewal that fails is made good by the next.
+  const renew = (): Promise<unknown> =>
+    db
+      .updateTable('jobHolds')
+      .set(lease())
+      .where('id', '=', id)
+      .execute()
+      .catch(() => undefined);
+  const renewal = setInterval(renew, LEASE_MS);
+  try {
+    return await task();
+  } finally {
+    clearInterval(renewal);
+    await db.deleteFrom('jobHolds').where('id', '=', id).execute();
+  }
+}
+
 export function startJobRunner({ db, now, handlers, onError }: RunnerParts): JobRunner {
   let isStopped = false;
   let current = Promise.resolve();
@@ -48,6 +76,9 @@ export function startJobRunner({ db, now, handlers, onError }: RunnerParts): Job
       .selectFrom('jobs')
       .selectAll()
       .where('dueAt', '<=', now())
+      .where(({ not, exists, selectFrom }) =>
+        not(exists(selectFrom('jobHolds').select('id').where('expiresAt', '>', now()))),
+      )
       .orderBy('dueAt')
       .limit(1)
       .executeTakeFirst();

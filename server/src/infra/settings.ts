@@ -7,6 +7,18 @@ import { z } from 'zod';
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
+const S3_REQUIRED = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
+const httpAddress = z.url({
+  protocol: /^https?$/,
+  error: 'must be an http:// or https:// address',
+});
+
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const googleClient = z
@@ -37,6 +49,18 @@ const schema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  S3_ENDPOINT: httpAddress.optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket's name")
+    .optional(),
+  S3_PREFIX: z
+    .string()
+    .regex(/^[\w/-]*$/, 'takes letters, digits, - and /')
+    .default(''),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
     .optional(),
@@ -46,9 +70,7 @@ const schema = z.object({
   GOOGLE_KEYS_URL: z
     .url('must be an address')
     .default('https://www.googleapis.com/oauth2/v3/certs'),
-  AI_BASE_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
-    .optional(),
+  AI_BASE_URL: httpAddress.optional(),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
   AI_TIMEOUT_SECONDS: z.coerce
@@ -64,13 +86,20 @@ const schema = z.object({
 
 export type Settings = z.infer<typeof schema>;
 
+/** Half of the S3 settings must not quietly put photos on the local disk. */
+function withWholeS3(settings: Settings): Settings {
+  const missing = S3_REQUIRED.filter((name) => !settings[name]);
+  if (missing.length === 0 || missing.length === S3_REQUIRED.length) return settings;
+  throw new Error(`${missing.join(', ')} must be set with the other S3 settings`);
+}
+
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,
   ]);
   const result = schema.safeParse(Object.fromEntries(given));
-  if (result.success) return result.data;
+  if (result.success) return withWholeS3(result.data);
   throw new Error(
     result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '),
   );

@@ -123,5 +123,10 @@ export async function createFormat1(db: Db): Promise<void> {
     .addColumn('claims', 'integer', required)
     .addPrimaryKeyConstraint('jobsKey', ['kind', 'subject'])
     .execute();
+  await db.schema
+    .createTable('jobHolds')
+    .addColumn('id', 'text', key)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
   await db.schema.createIndex('jobsByDue').on('jobs').column('dueAt').execute();
 }

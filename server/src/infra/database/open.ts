@@ -8,6 +8,8 @@ import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
 
+export const SQLITE_FILE = 'family.sqlite';
+
 const CONNECT_TIMEOUT_MS = 5000;
 
 export interface Database {
@@ -51,10 +53,13 @@ function postgresEngine(connectionString: string): Engine {
   };
 }
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+export async function openDatabase({
+  DATABASE_URL,
+  DATA_DIR,
+}: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>): Promise<Database> {
   const engine = DATABASE_URL
     ? postgresEngine(DATABASE_URL)
-    : sqliteEngine(join(DATA_DIR, 'family.sqlite'));
+    : sqliteEngine(join(DATA_DIR, SQLITE_FILE));
   try {
     await engine.db.transaction().execute(async (trx) => {
       await engine.lockSchema(trx);

@@ -116,6 +116,8 @@ export interface Tables extends ReflectionTables {
   memberships: { campfireId: string; userId: string; joinedAt: number };
   entries: EntryRow;
   jobs: JobRow;
+  /** While one has not run out, no job starts. */
+  jobHolds: { id: string; expiresAt: number };
 }
 
 /** The database, or a transaction on it. */

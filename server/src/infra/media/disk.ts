@@ -11,8 +11,10 @@ async function flushFolder(path: string): Promise<void> {
 }
 
 /** Files are spread over folders by the first two characters of their keys. */
+export const diskPathOf = (key: string): string => `${key.slice(0, 2)}/${key}`;
+
 export function diskStore(root: string): MediaStore {
-  const pathOf = (key: string): string => join(root, key.slice(0, 2), key);
+  const pathOf = (key: string): string => join(root, diskPathOf(key));
   const durableFolders = new Set<string>();
 
   async function prepareFolder(folder: string): Promise<void> {
