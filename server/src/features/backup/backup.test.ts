@@ -120,7 +120,7 @@ it('runs as commands', async () => {
   await (await server.signUp()).addPhoto();
   const folder = await newFolder();
   const command = (name, env) =>
-    execFileSync(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', name, folder], {
+    execFileSync(process.execPath, ['dist/cli.js', name, folder], {
       env,
       encoding: 'utf8',
     });

@@ -10,7 +10,8 @@ import type { Db, Tables } from './tables';
 
 export const SQLITE_FILE = 'family.sqlite';
 
-const CONNECT_TIMEOUT_MS = 5000;
+/** Also how long a query waits for a free connection, so it allows for a burst. */
+const CONNECT_TIMEOUT_MS = 20_000;
 
 export interface Database {
   db: Db;
