@@ -68,7 +68,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two processes', { timeout: 120_00
       await user.call('POST', '/campfires', { title: 'Village', subjectType: 'place' })
     ).body;
     const guests = [];
- while (guests.length < 205) guests.push(...(await across(5, (client) => client.signUp())));
+    while (guests.length < 205) guests.push(...(await across(5, (client) => client.signUp())));
     const answers = await across(205, (client, index) =>
       client.withToken(guests[index].token)('POST', '/campfires/join', { code }),
     );
