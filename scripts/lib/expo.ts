@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 
 import { run } from './run';
 
-/** Runs Expo's command line in the app's folder, with no telemetry and no call to Expo's servers. */
+/** Runs Expo's command line in the app's folder, offline and with no telemetry. */
 export async function expo(
   target: 'web' | 'phones',
   args: string[],
