@@ -10,30 +10,12 @@ import {
   signUp,
   test,
 } from './support';
+import { gridOrder, tile, typeDate } from './support/grid';
 
 const story = 'নানার বাড়ির উঠোনে, বৃষ্টির পরে। We had just come home.';
 
-const tiles = (page: Page) => page.getByTestId(/^photo-tile-/).filter({ visible: true });
-
-/** The section labels from the top of the screen down, which a recycling list's DOM order is not. */
-function sections(page: Page) {
-  return page
-    .getByTestId('month-header')
-    .filter({ visible: true })
-    .evaluateAll((headers) =>
-      headers
-        .map((header) => ({
-          top: header.getBoundingClientRect().top,
-          text: (header as HTMLElement).innerText,
-        }))
-        .sort((a, b) => a.top - b.top)
-        .map(({ text }) => text.split('\n')[0]),
-    );
-}
-
-async function expectSections(page: Page, labels: string[]) {
-  await expect.poll(async () => [...new Set(await sections(page))]).toEqual(labels);
-}
+const expectGrid = (page: Page, order: string[]) =>
+  expect.poll(() => gridOrder(page)).toEqual(order);
 
 test('photos, a corrected date and a story outlast a restart and reach a second browser', async ({
   page,
@@ -48,7 +30,6 @@ test('photos, a corrected date and a story outlast a restart and reach a second 
     await jpegFile('courtyard.jpg', { taken: '2009-11-20' }),
     await jpegFile('sideways.jpg', { taken: '2004-03-14', orientation: 6 }),
   ]);
-  await expectSections(page, ['November 2009', 'March 2004']);
 
   const { token } = await apiClient(server.url).call('POST', '/auth/login', credentials);
   const api = apiClient(server.url, token);
@@ -56,12 +37,12 @@ test('photos, a corrected date and a story outlast a restart and reach a second 
     (await api.photos()).find((photo) => photo.fileName === name);
   await expect.poll(() => stored('sideways.jpg')).toMatchObject({ width: 480, height: 640 });
   await expect.poll(() => stored('courtyard.jpg')).toBeDefined();
-  const tile = `photo-tile-${(await stored('courtyard.jpg')).id}`;
+  const courtyard = await stored('courtyard.jpg');
+  const sideways = await stored('sideways.jpg');
+  await expectGrid(page, ['November 2009', courtyard.id, 'March 2004', sideways.id]);
 
-  await page.getByTestId(tile).click();
-  await page.getByTestId('date-field').click();
-  await page.getByTestId('date-text').fill('June 1985');
-  await page.getByTestId('date-done').click();
+  await tile(page, courtyard).click();
+  await typeDate(page, 'June 1985');
   await page.getByTestId('story-input').fill(story);
   await page.getByTestId('save-photo').click();
   await expect
@@ -74,12 +55,12 @@ test('photos, a corrected date and a story outlast a restart and reach a second 
   await signIn(secondBrowser, credentials);
 
   for (const browser of [page, secondBrowser]) {
-    await expectSections(browser, ['March 2004', 'June 1985']);
-    await expect(tiles(browser)).toHaveCount(2);
-    await expect(
-      browser.getByTestId(tile).locator('img[src^="blob:"]').last(),
-    ).not.toHaveJSProperty('naturalWidth', 0);
-    await browser.getByTestId(tile).click();
+    await expectGrid(browser, ['March 2004', sideways.id, 'June 1985', courtyard.id]);
+    await expect(tile(browser, courtyard).locator('img[src^="blob:"]').last()).not.toHaveJSProperty(
+      'naturalWidth',
+      0,
+    );
+    await tile(browser, courtyard).click();
     await expect(browser.getByTestId('story-input')).toHaveValue(story);
   }
 });
@@ -109,10 +90,10 @@ test('with the server down, the library stays readable and an edit waits for it'
 }) => {
   const photo = await api.addPhoto({ takenAt: '1998-03-01', takenAtPrecision: 'month', story });
   await signIn(page, account);
-  await expectSections(page, ['March 1998']);
+  await expectGrid(page, ['March 1998', photo.id]);
 
   await server.stop();
-  await page.getByTestId(`photo-tile-${photo.id}`).click();
+  await tile(page, photo).click();
   await expect(page.getByTestId('story-input')).toHaveValue(story);
   await page.getByTestId('story-input').fill('Written while the server was down.');
   const refused = page.waitForEvent('requestfailed', (request) => request.method() === 'PATCH');
@@ -121,7 +102,7 @@ test('with the server down, the library stays readable and an edit waits for it'
 
   await server.start();
   await page.goto('/app/');
-  await expectSections(page, ['March 1998']);
+  await expectGrid(page, ['March 1998', photo.id]);
   await expect
     .poll(() => api.photos())
     .toMatchObject([{ story: 'Written while the server was down.' }]);

@@ -31,7 +31,11 @@ export function s3Store(settings: Settings): MediaStore {
     bytes?: Uint8Array,
   ): Promise<Buffer | null> {
     const { status, body } = await client
-      .fetch(root + key, { method, body: bytes && new Uint8Array(bytes), signal: AbortSignal.timeout(TIMEOUT_MS) })
+      .fetch(root + key, {
+        method,
+        body: bytes && new Uint8Array(bytes),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      })
       .then(async (response) => ({
         status: response.status,
         body: Buffer.from(await response.arrayBuffer()),
