@@ -8,6 +8,7 @@ import { expect, it, vi } from 'vitest';
 import { putPhoto } from '@/features/library/store/tables';
 
 import { newDevice } from './device';
+import format1 from './format-1.json';
 import { phoneStorage } from './phone-storage';
 
 const MEGABYTE = 1024 * 1024;
@@ -93,4 +94,23 @@ it('leaves records from a later release untouched', async () => {
   await device.pick('new.jpg');
   expect(device.state.status).toBe('too_new');
   expect(storage.bytesWritten).toBe(0);
+});
+
+it('opens a kept sample of format 1 whole', async () => {
+  const storage = phoneStorage();
+  for (const [key, text] of Object.entries(format1)) storage.values.set(key, text);
+  const { state } = await newDevice(storage, {});
+  expect(state).toMatchObject({
+    photos: [
+      { fileName: 'waiting.jpg', remote: null, shown: { date: '2019-05-04', source: 'received' } },
+      {
+        fileName: 'stored.jpg',
+        story: 'বিয়ের দিন, সিলেটে',
+        takenAt: '1970-01-01',
+        takenAtPrecision: 'year',
+      },
+    ],
+    drafts: [{ text: 'Half a thought' }],
+    unsentEditCount: 3,
+  });
 });

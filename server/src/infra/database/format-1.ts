@@ -1,3 +1,4 @@
+import { createCampfireTables } from './campfire-tables';
 import { key, ofUser, required, unique } from './columns';
 import { createReflectionTables } from './reflection-tables';
 import type { Db } from './tables';
@@ -114,6 +115,7 @@ async function createPhotoTables({ schema }: Db): Promise<void> {
 export async function createFormat1(db: Db): Promise<void> {
   await createAccountTables(db);
   await createPhotoTables(db);
+  await createCampfireTables(db);
   await createReflectionTables(db.schema);
   await db.schema
     .createTable('jobs')

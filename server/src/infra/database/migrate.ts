@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import { createFormat1 } from './format-1';
-import { createFormat2 } from './format-2';
 import type { Db } from './tables';
 
 /** Step N brings the data to format N. Add steps at the end, and never change a released one. */
-const steps = [createFormat1, createFormat2];
+const steps = [createFormat1];
 
 /** Runs inside one transaction, so that a failed step leaves the data as it was. */
 export async function migrate(trx: Db): Promise<void> {

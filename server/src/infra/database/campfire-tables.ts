@@ -4,7 +4,7 @@ import type { Db } from './tables';
 const ofCampfire = (column: Column): Column =>
   column.notNull().references('campfires.id').onDelete('cascade');
 
-export async function createFormat2({ schema }: Db): Promise<void> {
+export async function createCampfireTables({ schema }: Db): Promise<void> {
   await schema
     .createTable('campfires')
     .addColumn('id', 'text', key)
