@@ -36,7 +36,7 @@ export const timeline = {
   next: 'Next photo',
   enlarge: 'Show the photo full screen',
   shrink: 'Show the date and story',
-  saved: 'Saved',
+  saved: 'Date changed',
   notSaved: 'Couldn’t save. Your changes are still here; try again.',
   nextWithoutStory: 'Next without a story',
   discardTitle: 'Leave without saving the date?',

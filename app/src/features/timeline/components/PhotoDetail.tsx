@@ -71,7 +71,8 @@ export function PhotoDetail(props: Props): ReactElement {
     const isStoryKept = !story.canSave || (await story.save());
     const isKept = outcome === 'saved' && isStoryKept;
     if (!isKept) notify({ kind: 'error', title: t('timeline.notSaved') });
-    else if (!isStoryRefused) notify({ kind: 'success', title: t('timeline.saved') });
+    // The story editor shows its own state.
+    else if (date.isDirty) notify({ kind: 'success', title: t('timeline.saved') });
     return isKept && !isStoryRefused;
   }
 

@@ -32,19 +32,20 @@ interface Props {
   onOpen: (photoId: string) => void;
   /** Scrolls with the grid, above its first month. */
   top?: ReactNode;
+  /** Lets the last row scroll clear of whatever floats over the grid's foot. */
+  footSpace?: number;
   ref?: Ref<PhotoGridHandle>;
 }
 
 type Row = GridRow<LibraryPhoto>;
 
 const GAP = 2;
-/** Lets the last row scroll clear of the floating Add button. */
-const FOOT_SPACE = 96;
 
 const keyOf = ({ key }: Row): string => key;
 const kindOf = ({ kind }: Row): string => kind;
 
-export function PhotoGrid({ sections, selection, onOpen, top, ref }: Props): ReactElement {
+export function PhotoGrid(props: Props): ReactElement {
+  const { sections, selection, onOpen, top, footSpace, ref } = props;
   const { width } = useWindowDimensions();
   const columns = columnsFor(width);
   const grid = useMemo(() => gridOf(sections, columns), [sections, columns]);
@@ -107,7 +108,7 @@ export function PhotoGrid({ sections, selection, onOpen, top, ref }: Props): Rea
           void refreshLibrary().finally(() => setPulled(false));
         }}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingBottom: footSpace }}
         testID="photo-grid"
       />
       <Scrubber ref={scrubber} onScrub={onScrub} />
@@ -119,5 +120,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   top: { minHeight: GAP },
   row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
-  content: { paddingBottom: FOOT_SPACE },
 });

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
@@ -18,6 +19,18 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
   const neighbours = useNeighbours(photoId);
   const isLoading = useLibrary((state) => state.status === 'opening' || state.isRefreshing);
   const [isEnlarged, setEnlarged] = useState(false);
+  const isLeaving = !useIsFocused();
+  const sourceHash = useRef<string | null>(null);
+
+  // A photo still being imported can turn out to be one that the library has: stay with that one.
+  useEffect(() => {
+    if (photo) sourceHash.current = photo.sourceHash;
+    else if (sourceHash.current) {
+      const { photos } = useLibrary.getState();
+      const twin = photos.find((other) => other.sourceHash === sourceHash.current);
+      if (twin) navigation.setParams({ photoId: twin.id });
+    }
+  }, [photo, navigation]);
 
   return (
     <Screen dark testID="photo-screen">
@@ -36,7 +49,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
           {isLoading ? (
             <Loading />
           ) : (
-            <EmptyState icon="image-outline" title={errorText('not_found')} />
+            !isLeaving && <EmptyState icon="image-outline" title={errorText('not_found')} />
           )}
         </>
       )}

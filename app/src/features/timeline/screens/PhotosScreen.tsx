@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { BulkDating } from '@/features/dating';
 import { AddPhotosButton, ImportProgress } from '@/features/importing';
 import { refreshLibrary, useLibrary } from '@/features/library';
-import { StoriesView } from '@/features/stories';
+import { StoriesView, StrandedTexts } from '@/features/stories';
 import { space } from '@/lib/tokens';
 
 import { Errands } from '../components/Errands';
@@ -19,13 +19,20 @@ import { SelectionActions, SelectionHeader } from '../components/SelectionBars';
 import { YearsSheet } from '../components/YearsSheet';
 import { useSelection } from '../hooks/useSelection';
 
-const errands = <Errands />;
+const errands = (
+  <>
+    <StrandedTexts />
+    <Errands />
+  </>
+);
+const footSpaces = { addButton: 96, importSummary: 260 };
 
 export function PhotosScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const photos = useLibrary((state) => state.photos);
   const sections = useLibrary((state) => state.sections);
+  const hasImportSummary = useLibrary((state) => state.receipts.length > 0);
   const selection = useSelection(photos);
   const grid = useRef<PhotoGridHandle>(null);
   const [view, setView] = useState<LibraryView>('photos');
@@ -35,6 +42,7 @@ export function PhotosScreen(): ReactElement {
     (photoId: string) => navigation.navigate('Photo', { photoId }),
     [navigation],
   );
+  const canAdd = view === 'photos' && !selection.isActive;
 
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} photos={photos} />
@@ -80,17 +88,20 @@ export function PhotosScreen(): ReactElement {
             selection={selection}
             onOpen={open}
             top={errands}
+            footSpace={footSpaces[hasImportSummary ? 'importSummary' : 'addButton']}
           />
         ) : (
           <NoPhotos />
         )}
-        <View style={[styles.add, (selection.isActive || view === 'stories') && styles.hidden]}>
-          <AddPhotosButton />
+        <View style={[styles.floating, !canAdd && styles.hidden]}>
+          <View style={styles.add}>
+            <AddPhotosButton />
+          </View>
+          <ImportProgress
+            onSetOneDate={setDatingIds}
+            onShowUndated={() => navigation.navigate('NeedsDate')}
+          />
         </View>
-        <ImportProgress
-          onSetOneDate={setDatingIds}
-          onShowUndated={() => navigation.navigate('NeedsDate')}
-        />
       </View>
       <BulkDating
         photoIds={datingIds}
@@ -111,6 +122,14 @@ export function PhotosScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  floating: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
   add: { position: 'absolute', bottom: space.lg, alignSelf: 'center' },
   hidden: { display: 'none' },
 });
