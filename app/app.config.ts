@@ -24,7 +24,6 @@ export default withRoomForRecords({
   // Google returns from sign-in to a scheme named after the app's id.
   scheme: APP_ID,
   icon: './assets/icon.png',
-  userInterfaceStyle: 'light',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
