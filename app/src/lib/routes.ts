@@ -5,6 +5,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParams = {
   Photos: undefined;
+  Campfires: undefined;
   Insight: undefined;
   Settings: undefined;
 };
@@ -19,6 +20,9 @@ export type RootStackParams = {
   Photo: { photoId: string };
   NeedsDate: undefined;
   DateRun: { photoId: string };
+  Campfire: { campfireId: string };
+  CampfireDetails: { campfireId: string };
+  AddToCampfire: { photoId: string };
   DeleteAccount: undefined;
 };
 

@@ -10,6 +10,12 @@ import {
   useSession,
   WelcomeScreen,
 } from '@/features/auth';
+import {
+  AddToCampfireScreen,
+  CampfireDetailsScreen,
+  CampfireScreen,
+  HostedWarning,
+} from '@/features/campfires';
 import { DeleteAccountScreen } from '@/features/settings';
 import { DateRunScreen, NeedsDateScreen, PhotoScreen } from '@/features/timeline';
 import type { RootStackParams } from '@/lib/routes';
@@ -52,8 +58,13 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Photo" component={PhotoScreen} />
           <Stack.Screen name="NeedsDate" component={NeedsDateScreen} />
           <Stack.Screen name="DateRun" component={DateRunScreen} />
+          <Stack.Screen name="Campfire" component={CampfireScreen} />
+          <Stack.Screen name="CampfireDetails" component={CampfireDetailsScreen} />
+          <Stack.Screen name="AddToCampfire" component={AddToCampfireScreen} />
           <Stack.Screen name="AiConsent" component={AiConsentScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="DeleteAccount">
+            {(props) => <DeleteAccountScreen {...props} warning={<HostedWarning />} />}
+          </Stack.Screen>
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -11,6 +11,7 @@ import { color, radius, size, space } from '@/lib/tokens';
 
 const icons = {
   Photos: 'images',
+  Campfires: 'chatbubbles',
   Insight: 'sparkles',
   Settings: 'settings',
 } as const satisfies Record<keyof TabParams, IconName>;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CampfiresScreen } from '@/features/campfires';
 import { InsightScreen } from '@/features/insight';
 import { SettingsScreen } from '@/features/settings';
 import { PhotosScreen } from '@/features/timeline';
@@ -21,6 +22,7 @@ export function Tabs(): ReactElement {
       detachInactiveScreens={false}
     >
       <Tab.Screen name="Photos" component={PhotosScreen} />
+      <Tab.Screen name="Campfires" component={CampfiresScreen} />
       <Tab.Screen name="Insight" component={InsightScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

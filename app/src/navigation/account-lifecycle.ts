@@ -3,6 +3,7 @@
 import { Image } from 'expo-image';
 
 import { endSession, markWiped, restoreSession, useSession } from '@/features/auth';
+import { closeCampfires, openCampfires, wipeCampfires } from '@/features/campfires';
 import { runImports, wipeImports } from '@/features/importing';
 import { closeLibrary, openLibrary, wipeLibrary } from '@/features/library';
 import { onUnauthorized } from '@/lib/http';
@@ -12,16 +13,19 @@ import { tokenStore } from '@/platform/token';
 
 function open(userId: string): void {
   openLibrary(userId);
+  openCampfires(userId);
 }
 
 /** Stops all work for the account, and keeps what it has stored. */
 async function close(): Promise<void> {
+  const campfiresClosed = closeCampfires();
   queryClient.clear();
-  await closeLibrary();
+  await Promise.all([closeLibrary(), campfiresClosed]);
 }
 
 async function wipe(userId: string): Promise<void> {
   await wipeLibrary(userId);
+  await wipeCampfires(userId);
   await wipeImports(userId);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   removeSavedArchive();

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParams> = {
       Tabs: {
         screens: {
           Photos: 'photos',
+          Campfires: 'campfires',
           Insight: 'insight',
           Settings: 'settings',
         },
@@ -27,6 +28,9 @@ export const linking: LinkingOptions<RootStackParams> = {
       Photo: 'photos/:photoId',
       NeedsDate: 'needs-a-date',
       DateRun: 'needs-a-date/:photoId',
+      Campfire: 'campfires/:campfireId',
+      CampfireDetails: 'campfires/:campfireId/details',
+      AddToCampfire: 'photos/:photoId/add-to-campfire',
       AiConsent: 'ai-consent',
       DeleteAccount: 'delete-account',
     },

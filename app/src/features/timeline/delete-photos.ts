@@ -1,6 +1,7 @@
 import { confirm } from '@/components/confirm';
 import { notify } from '@/components/notify';
 import { deletePhotos, useLibrary } from '@/features/library';
+import { isAnyShownInCampfire } from '@/lib/campfire-stake';
 import { i18n } from '@/lib/i18n';
 
 const storyOf = (photoId: string): string | null | undefined =>
@@ -14,6 +15,7 @@ export async function deleteAfterAsking(photoIds: readonly string[]): Promise<bo
   const body = [i18n.t('timeline.deleteBody', { count })];
   if (count > 1 && storyCount > 0)
     body.push(i18n.t('timeline.deleteStories', { count: storyCount }));
+  if (isAnyShownInCampfire(photoIds)) body.push(i18n.t('campfires.showsPhoto'));
 
   const isConfirmed = await confirm({
     title: i18n.t('timeline.deleteTitle', { count }),

@@ -13,7 +13,7 @@ export const common = {
   offlineBanner: 'সংযোগ নেই। আপনার কাজ এই ডিভাইসে রাখা আছে।',
 };
 
-export const tabs = { Photos: 'ছবি', Insight: 'ভাবনা', Settings: 'সেটিংস' };
+export const tabs = { Photos: 'ছবি', Campfires: 'আসর', Insight: 'ভাবনা', Settings: 'সেটিংস' };
 
 export const calendar = {
   day: '{{day}} {{month}}, {{year}}',

@@ -2,6 +2,7 @@
 
 import type { en } from '../en';
 import { auth, consent } from './auth';
+import { campfires } from './campfires';
 import { calendar, common, tabs } from './common';
 import { dating } from './dating';
 import { errors } from './errors';
@@ -14,6 +15,7 @@ import { timeline } from './timeline';
 export const bn: typeof en = {
   auth,
   calendar,
+  campfires,
   common,
   consent,
   dating,

@@ -13,7 +13,12 @@ export const common = {
   offlineBanner: 'No connection. Your work is kept on this device.',
 };
 
-export const tabs = { Photos: 'Photos', Insight: 'Insight', Settings: 'Settings' };
+export const tabs = {
+  Photos: 'Photos',
+  Campfires: 'Campfires',
+  Insight: 'Insight',
+  Settings: 'Settings',
+};
 
 export const calendar = {
   day: '{{day}} {{month}} {{year}}',

@@ -1,4 +1,5 @@
 import { auth, consent } from './auth';
+import { campfires } from './campfires';
 import { calendar, common, tabs } from './common';
 import { dating } from './dating';
 import { errors } from './errors';
@@ -11,6 +12,7 @@ import { timeline } from './timeline';
 export const en = {
   auth,
   calendar,
+  campfires,
   common,
   consent,
   dating,

@@ -16,7 +16,12 @@ import type { ScreenProps } from '@/lib/routes';
 
 import { ExportRow } from '../components/ExportRow';
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+interface Props extends ScreenProps<'DeleteAccount'> {
+  /** What other people would lose. */
+  warning: ReactElement;
+}
+
+export function DeleteAccountScreen({ navigation, warning }: Props): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const [typed, setTyped] = useState('');
@@ -29,6 +34,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen scroll header={<Header onBack={navigation.goBack} />}>
       <Headline lead={t('settings.deleteLead')} accent={t('settings.deleteAccent')} />
       <Text>{t('settings.deleteBody')}</Text>
+      {warning}
       <ExportRow />
       <TextField
         label={t('settings.typeWord')}

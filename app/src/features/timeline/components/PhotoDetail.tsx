@@ -80,6 +80,12 @@ export function PhotoDetail(props: Props): ReactElement {
     if (!(date.isDirty || story.isDirty) || (await save())) onShow(photoId);
   }
 
+  /** Saves first, so that the story on offer is the one on the screen. */
+  async function addToCampfire(): Promise<void> {
+    if (!story.isDirty || (await save()))
+      navigation.navigate('AddToCampfire', { photoId: photo.id });
+  }
+
   async function remove(): Promise<void> {
     if (await deleteAfterAsking([photo.id])) navigation.goBack();
   }
@@ -134,6 +140,15 @@ export function PhotoDetail(props: Props): ReactElement {
               label={t('timeline.nextWithoutStory')}
               onPress={() => void saveAndShow(nextWithoutStoryId)}
               testID="next-without-story"
+            />
+          )}
+          {photo.remote && (
+            <Button
+              kind="secondary"
+              icon="chatbubbles-outline"
+              label={t('campfires.addPhoto')}
+              onPress={() => void addToCampfire()}
+              testID="add-to-campfire"
             />
           )}
         </KeyboardAwareScrollView>
