@@ -12,6 +12,7 @@ export const color = {
   badge: 'rgba(0, 0, 0, 0.6)',
   danger: '#BF3036',
   dangerWash: '#FDF0F0',
+  highlight: '#FFE9A8',
   success: '#30D158',
   warning: '#FF9500',
   transparent: 'transparent',

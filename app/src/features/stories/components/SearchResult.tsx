@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   excerpt: { ...storyType, fontSize: 17, lineHeight: 28 },
-  match: { backgroundColor: color.ink, color: color.page },
+  match: { backgroundColor: color.highlight },
 });

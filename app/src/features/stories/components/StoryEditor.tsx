@@ -43,8 +43,8 @@ export function StoryEditor(props: StoryEditorProps): ReactElement {
       {/* The question stays until the first save: it is being answered, and the field must not jump. */}
       {photo.story === null && <StoryPrompt />}
       <ErrorText>{storageFailed ? t('stories.notStored') : null}</ErrorText>
-      <StoryField key={fillCount} session={session} />
       <StoryCount session={session} />
+      <StoryField key={fillCount} session={session} />
       <StoryActions {...props} />
       <OtherDrafts session={session} photoId={photo.id} />
     </View>

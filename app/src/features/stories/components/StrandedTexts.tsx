@@ -1,4 +1,3 @@
-import { isBlank } from '@family/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +9,14 @@ import { size, space } from '@/lib/tokens';
 import { RemoveDraftButton } from './RemoveDraftButton';
 import { TextCard } from './TextCard';
 
-/** What was written for photos that have since been deleted elsewhere. */
-export function StrandedTexts(): ReactElement | null {
+/** What was written for photos that have since been deleted elsewhere, or for one of them. */
+export function StrandedTexts({ photoId }: { photoId?: string }): ReactElement | null {
   const { t } = useTranslation();
   const drafts = useLibrary(
     useShallow((state) =>
-      state.drafts.filter(({ photoId, text }) => !state.byId.has(photoId) && !isBlank(text)),
+      state.drafts.filter(
+        (draft) => !state.byId.has(draft.photoId) && (!photoId || draft.photoId === photoId),
+      ),
     ),
   );
   if (drafts.length === 0) return null;

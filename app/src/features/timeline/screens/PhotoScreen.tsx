@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { useLibrary, usePhoto } from '@/features/library';
+import { StrandedTexts } from '@/features/stories';
 import { useErrorText } from '@/lib/error-text';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -33,7 +35,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
   }, [photo, navigation]);
 
   return (
-    <Screen dark testID="photo-screen">
+    <Screen dark={!!photo || isLoading || isLeaving} testID="photo-screen">
       {photo ? (
         <PhotoDetail
           key={photoId}
@@ -49,10 +51,17 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
           {isLoading ? (
             <Loading />
           ) : (
-            !isLeaving && <EmptyState icon="image-outline" title={errorText('not_found')} />
+            !isLeaving && (
+              <ScrollView contentContainerStyle={styles.gone}>
+                <EmptyState icon="image-outline" title={errorText('not_found')} />
+                <StrandedTexts photoId={photoId} />
+              </ScrollView>
+            )
           )}
         </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ gone: { flexGrow: 1 } });
