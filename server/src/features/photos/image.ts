@@ -1,4 +1,4 @@
-/** Checks an uploaded JPEG and makes everything that is stored for it, from one decode. */
+/** Checks an uploaded JPEG and makes everything that is stored for it, decoding it once. */
 
 import { limits } from '@family/core';
 import sharp, { type Metadata } from 'sharp';
@@ -45,22 +45,18 @@ function dependsOnTags({ orientation = 1, space, icc }: Metadata): boolean {
 
 async function previews(jpeg: Buffer): Promise<Pick<PreparedImage, 'thumb' | 'thumbhash'>> {
   // Only a decode finds damage inside a scan, so the thumbnail doubles as the check.
-  const { data, info } = await sharp(jpeg, { failOn: 'warning' })
+  const thumb = await sharp(jpeg, { failOn: 'warning' })
     .resize(THUMB_SHORT_EDGE_PIXELS, THUMB_SHORT_EDGE_PIXELS, {
       fit: 'outside',
       withoutEnlargement: true,
     })
+    .jpeg({ quality: THUMB_QUALITY })
+    .toBuffer();
+  const tiny = await sharp(thumb)
+    .resize(THUMBHASH_EDGE_PIXELS, THUMBHASH_EDGE_PIXELS, { fit: 'inside', kernel: 'linear' })
+    .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  const [thumb, tiny] = await Promise.all([
-    sharp(data, { raw }).jpeg({ quality: THUMB_QUALITY }).toBuffer(),
-    sharp(data, { raw })
-      .resize(THUMBHASH_EDGE_PIXELS, THUMBHASH_EDGE_PIXELS, { fit: 'inside', kernel: 'linear' })
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true }),
-  ]);
   const thumbhash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
   return { thumb, thumbhash: Buffer.from(thumbhash).toString('base64') };
 }

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 import pg from 'pg';
 
 import type { Settings } from '../settings';
@@ -24,6 +24,22 @@ interface Engine extends Database {
   lockSchema(trx: Db): Promise<unknown>;
 }
 
+/** Kysely compiles each query anew, which costs SQLite more than running most of them. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(query) {
+      const known = statements.get(query);
+      if (known && !known.busy) return known;
+      const statement = database.prepare(query);
+      // A pragma can act when it is compiled, so it is compiled each time.
+      if (!query.startsWith('pragma')) statements.set(query, statement);
+      return statement;
+    },
+  };
+}
+
 function sqliteEngine(file: string): Engine {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
@@ -31,7 +47,9 @@ function sqliteEngine(file: string): Engine {
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: reusingStatements(database) }),
+  });
   return {
     db,
     lockSchema: () => Promise.resolve(),
