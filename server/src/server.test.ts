@@ -53,7 +53,20 @@ describe('every route', () => {
   it("keeps one user from another's data", async () => {
     const [owner, other] = [await server.signUp(), await server.signUp()];
     const photo = await owner.addPhoto({ story: 'SECRET' });
+    const { body: campfire } = await owner.call('POST', '/campfires', {
+      title: 'SECRET',
+      subjectType: 'person',
+    });
+    const { body: entry } = await owner.call('POST', '/entries', {
+      campfireId: campfire.id,
+      kind: 'memory',
+      text: 'SECRET',
+      photoId: photo.id,
+    });
+    const ownersIds = { photos: photo.id, campfires: campfire.id, entries: entry.id };
     const attempt = {
+      campfireId: campfire.id,
+      kind: 'memory',
       story: 'taken over',
       title: 'taken over',
       text: 'taken over',
@@ -63,11 +76,11 @@ describe('every route', () => {
 
     for (const { method, path, isPublic } of await routes()) {
       if (isPublic) continue;
-      // Some of these calls end the session or the account, so each has a caller of its own.
-      const { call } = await server.signUp();
+      const endsSignIn = path === '/auth/logout' || path === '/me';
+      const { call } = endsSignIn ? await server.signUp() : other;
       const answer = await call(
         method,
-        path.replace(/{\w+}/g, photo.id),
+        path.replace('{id}', ownersIds[path.split('/')[1]]).replace('{userId}', owner.id),
         method === 'GET' ? undefined : attempt,
       );
       expect(answer.bytes.includes('SECRET'), `${method} ${path}`).toBe(false);
@@ -75,6 +88,9 @@ describe('every route', () => {
     }
     expect(await other.call('GET', photo.url)).toMatchObject(refusal(404, 'not_found'));
     expect((await owner.call('GET', '/photos')).body.photos).toEqual([photo]);
+    expect((await owner.call('GET', `/campfires/${campfire.id}/entries`)).body.entries).toEqual([
+      entry,
+    ]);
   });
 });
 
