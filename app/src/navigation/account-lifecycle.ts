@@ -45,7 +45,10 @@ export async function followAccount(): Promise<void> {
     if (user?.id === before.user?.id && wipesOwed.length <= before.wipesOwed.length) return;
     if (before.user) inTurn(close);
     wipesOwed.forEach((userId) => inTurn(() => wipe(userId)));
-    if (user) inTurn(() => open(user.id));
+    if (!user) return;
+    // A wipe that failed must not be tried again later, on the work that its owner does now.
+    if (wipesOwed.includes(user.id)) inTurn(() => markWiped(user.id));
+    inTurn(() => open(user.id));
   });
   onUnauthorized((code) => void endSession(code === 'account_deleted' ? 'deleted' : 'expired'));
   tokenStore.watch?.(() => void restoreSession());
