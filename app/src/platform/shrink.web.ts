@@ -1,15 +1,18 @@
 import { limits } from '@family/core';
 
 import { JPEG_QUALITY } from './jpeg-quality';
-import { PartUnreachable } from './on-demand';
+import { PartUnreachable } from './part-unreachable';
 import type { Shrunk } from './picking.types';
 import type * as Phone from './shrink';
+import { loadTagReader } from './tag-reader';
 import { drawJpeg, type ShrinkJob } from './workers/draw-jpeg';
 
 /** The browser decodes and encodes off the page's thread, so two photos overlap. */
 export const SHRINKS_AT_ONCE: typeof Phone.SHRINKS_AT_ONCE = 2;
 
 const IDLE_WORKER_MS = 10_000;
+const WEBP_FLAGS_AT = 20;
+const WEBP_HAS_EXIF = 0x08;
 
 /** Each with the timer that ends it. libheif's memory never shrinks while its worker lives. */
 const idleWorkers = new Map<Worker, ReturnType<typeof setTimeout>>();
@@ -49,8 +52,22 @@ function shrinkHeic(job: ShrinkJob): Promise<Shrunk> {
   });
 }
 
+/** Chromium ignores a WebP's orientation. Hiding the tags makes every browser do so, and it is applied here. */
+async function shrinkWebp(job: ShrinkJob): Promise<Shrunk> {
+  const { readOrientation } = await loadTagReader().catch(() => {
+    throw new PartUnreachable();
+  });
+  const bytes = new Uint8Array(await job.file.arrayBuffer());
+  const orientation = readOrientation(bytes);
+  if (orientation > 1) bytes[WEBP_FLAGS_AT]! &= ~WEBP_HAS_EXIF;
+  return drawJpeg(await createImageBitmap(new Blob([bytes])), job, orientation);
+}
+
 export const shrink: typeof Phone.shrink = async (image, format) => {
   const job = { file: image as Blob, edge: limits.uploadEdgePixels, quality: JPEG_QUALITY };
-  if (format === 'heic') return shrinkHeic(job);
+  // A reload just after staging leaves the shrunk JPEG, a bare Blob, in the original's place.
+  const isOriginal = image instanceof File;
+  if (isOriginal && format === 'heic') return shrinkHeic(job);
+  if (isOriginal && format === 'webp') return shrinkWebp(job);
   return drawJpeg(await createImageBitmap(job.file), job);
 };

@@ -44,6 +44,12 @@ function text(group: TagGroup | undefined, name: string): string {
   return typeof value === 'string' ? value : '';
 }
 
+/** The EXIF orientation, from 1 (upright) to 8. */
+export function readOrientation(bytes: Uint8Array): number {
+  const value = Number(tagGroups(bytes).exif?.Orientation?.value);
+  return value >= 1 && value <= 8 ? value : 1;
+}
+
 export function embeddedTags(bytes: Uint8Array): EmbeddedTags {
   const { exif, xmp, iptc, png } = tagGroups(bytes);
   return {

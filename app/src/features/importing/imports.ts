@@ -5,9 +5,9 @@ import { useConnectivity } from '@/lib/connectivity';
 import { openOriginals } from '@/platform/originals';
 import { takeLatePick } from '@/platform/picker';
 import type { Picked } from '@/platform/picking.types';
+import { loadTagReader } from '@/platform/tag-reader';
 
 import { startImporter, type Importer } from './pipeline/importer';
-import { loadTagReader } from './pipeline/read-pick';
 import { restorePreferences, setPaused, useImport } from './store/import-state';
 import { rememberAssets } from './store/imported-assets';
 

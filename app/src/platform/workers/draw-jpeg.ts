@@ -6,18 +6,36 @@ export interface ShrinkJob {
   quality: number;
 }
 
+const isSideways = (orientation: number): boolean => orientation >= 5;
+
+/** Sets the pen so that the unit square, drawn as an EXIF orientation has it, fills the canvas upright. */
+function turn(pen: OffscreenCanvasRenderingContext2D, orientation: number): void {
+  const { width, height } = pen.canvas;
+  const mirrorsX = [2, 3, 6, 7].includes(orientation);
+  const mirrorsY = [3, 4, 7, 8].includes(orientation);
+  pen.translate(mirrorsX ? width : 0, mirrorsY ? height : 0);
+  pen.scale(mirrorsX ? -width : width, mirrorsY ? -height : height);
+  if (isSideways(orientation)) pen.transform(0, 1, 1, 0, 0, 0);
+}
+
 /** Closes the bitmap. Transparent parts come out white. */
-export async function drawJpeg(bitmap: ImageBitmap, { edge, quality }: ShrinkJob): Promise<Shrunk> {
+export async function drawJpeg(
+  bitmap: ImageBitmap,
+  { edge, quality }: ShrinkJob,
+  orientation = 1,
+): Promise<Shrunk> {
   const scale = Math.min(1, edge / Math.max(bitmap.width, bitmap.height));
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
+  const fit = (side: number): number => Math.max(1, Math.round(side * scale));
+  const width = fit(isSideways(orientation) ? bitmap.height : bitmap.width);
+  const height = fit(isSideways(orientation) ? bitmap.width : bitmap.height);
   const canvas = new OffscreenCanvas(width, height);
   try {
     const pen = canvas.getContext('2d', { alpha: false })!;
     pen.fillStyle = 'white';
     pen.fillRect(0, 0, width, height);
     pen.imageSmoothingQuality = 'high';
-    pen.drawImage(bitmap, 0, 0, width, height);
+    turn(pen, orientation);
+    pen.drawImage(bitmap, 0, 0, 1, 1);
     return { image: await canvas.convertToBlob({ type: 'image/jpeg', quality }), width, height };
   } finally {
     bitmap.close();

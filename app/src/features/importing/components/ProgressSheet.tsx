@@ -78,6 +78,7 @@ function UnderWay({ status, minutesLeft }: Omit<Props, 'onClose'>): ReactElement
       <Touchable
         role="checkbox"
         aria-checked={wifiOnly}
+        aria-label={t('importing.wifiOnly')}
         onPress={() => prefer({ wifiOnly: !wifiOnly })}
         style={styles.choice}
       >

@@ -6,7 +6,7 @@
 import { addUploads, stageUpload, updateUploads, useLibrary } from '@/features/library';
 import type { Upload } from '@/features/library';
 import { newId } from '@/lib/ids';
-import { PartUnreachable } from '@/platform/on-demand';
+import { PartUnreachable } from '@/platform/part-unreachable';
 import type { Originals, Picked } from '@/platform/picking.types';
 import { shrink, SHRINKS_AT_ONCE } from '@/platform/shrink';
 

@@ -1,13 +1,12 @@
 /** The first step for a picked file: is it a photo, which one, and what does it say about itself? */
 
 import { limits } from '@family/core';
-import type * as FileFacts from '@family/core/file-facts';
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { ParkReason, Upload, UploadFacts } from '@/features/library';
 import { today } from '@/lib/today';
-import { onDemand } from '@/platform/on-demand';
 import type { ImageFormat, Originals, Source } from '@/platform/picking.types';
+import { loadTagReader, type TagReader } from '@/platform/tag-reader';
 
 import { reasonFor } from './failure';
 import { formatOf, looksLikePhoto } from './file-kind';
@@ -23,13 +22,10 @@ export type Reading =
 
 export const sourceOf = ({ source }: { source: unknown }): ReadSource => source as ReadSource;
 
-export const loadTagReader = (): Promise<typeof FileFacts> =>
-  onDemand(import('@family/core/file-facts'));
-
 async function read(
   upload: Upload,
   originals: Originals,
-  { readFileFacts }: typeof FileFacts,
+  { readFileFacts }: TagReader,
 ): Promise<Reading> {
   const { photoId, fileName } = upload;
   const refuse = (reason: ParkReason): Reading =>
