@@ -11,7 +11,7 @@ import { closeLibrary, openLibrary, saveStory, useLibrary } from '@/features/lib
 import { useConnectivity } from '@/lib/connectivity';
 
 import { addAsset, phone, pickerResult, resetPhone } from '../../../test/fake-phone';
-import { AddPhotosButton, ImportProgress, runImports } from '.';
+import { AddPhotosButton, ImportProgress, ImportSummary, runImports } from '.';
 import { prefer } from './store/import-state';
 
 const mockSent = [];
@@ -76,7 +76,8 @@ beforeEach(async () => {
   await render(
     <>
       <AddPhotosButton />
-      <ImportProgress onSetOneDate={jest.fn()} onShowUndated={jest.fn()} />
+      <ImportProgress />
+      <ImportSummary onSetOneDate={jest.fn()} onShowUndated={jest.fn()} />
       <ConfirmHost />
     </>,
   );

@@ -1,30 +1,27 @@
-/** Floats over the foot of the grid: the disc while photos travel or have failed, then the summary. */
+/** Floats over the foot of the grid: the disc while photos travel or have failed, and the drop target. */
 
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { color, size, space } from '@/lib/tokens';
+import { color } from '@/lib/tokens';
 import { watchDrops } from '@/platform/picker';
 
 import { useImportStatus } from '../hooks/useImportStatus';
 import { useMinutesLeft } from '../hooks/useMinutesLeft';
 import { useStayAwake } from '../hooks/useStayAwake';
 import { importPicked } from '../imports';
-import { useImport } from '../store/import-state';
-import { ImportSummary, type SummaryActions } from './ImportSummary';
 import { ProgressDisc } from './ProgressDisc';
 import { ProgressSheet } from './ProgressSheet';
 
-export function ImportProgress(actions: SummaryActions): ReactElement {
+export function ImportProgress(): ReactElement {
   const { t } = useTranslation();
   const status = useImportStatus();
   const minutesLeft = useMinutesLeft(status);
-  const skippedCount = useImport((state) => state.skippedCount);
   const [isSheetOpen, setSheetOpen] = useState(false);
   const [isDropOver, setDropOver] = useState(false);
-  const { waiting, failed, doneCount, hold } = status;
+  const { waiting, failed, hold } = status;
   const hasDisc = waiting.length + failed.length > 0;
   if (isSheetOpen && !hasDisc) setSheetOpen(false);
 
@@ -35,12 +32,7 @@ export function ImportProgress(actions: SummaryActions): ReactElement {
 
   return (
     <>
-      <View style={styles.foot}>
-        {waiting.length === 0 && doneCount + skippedCount > 0 && <ImportSummary {...actions} />}
-        <View style={styles.besideAdd}>
-          {hasDisc && <ProgressDisc status={status} onPress={() => setSheetOpen(true)} />}
-        </View>
-      </View>
+      {hasDisc && <ProgressDisc status={status} onPress={() => setSheetOpen(true)} />}
       {isSheetOpen && (
         <ProgressSheet
           status={status}
@@ -58,14 +50,5 @@ export function ImportProgress(actions: SummaryActions): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  foot: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: space.md,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
-  besideAdd: { height: size.button, pointerEvents: 'box-none' },
   drop: { backgroundColor: color.page, opacity: 0.94, pointerEvents: 'none' },
 });

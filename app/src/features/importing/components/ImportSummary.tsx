@@ -6,17 +6,17 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { doubtDates, useLibrary } from '@/features/library';
-import { color, floatingShadow, radius, size, space } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 
 import { clearSummary } from '../imports';
 import { prefer, useImport } from '../store/import-state';
 
-export interface SummaryActions {
+interface Props {
   onSetOneDate: (photoIds: string[]) => void;
   onShowUndated: () => void;
 }
 
-export function ImportSummary({ onSetOneDate, onShowUndated }: SummaryActions): ReactElement {
+function Summary({ onSetOneDate, onShowUndated }: Props): ReactElement {
   const { t } = useTranslation();
   const { receipts, byId } = useLibrary();
   const { skippedCount, knowsAboutOriginals } = useImport();
@@ -41,7 +41,7 @@ export function ImportSummary({ onSetOneDate, onShowUndated }: SummaryActions): 
   }
 
   return (
-    <View style={styles.card} testID="import-summary">
+    <View style={styles.strip} testID="import-summary">
       <View style={styles.top}>
         <View style={styles.words}>
           <Text variant="smallStrong" role="status">
@@ -87,15 +87,16 @@ export function ImportSummary({ onSetOneDate, onShowUndated }: SummaryActions): 
   );
 }
 
+/** Takes its own room under the grid once an import has ended, so it covers no tile. */
+export function ImportSummary(props: Props): ReactElement | null {
+  const hasEnded = useLibrary(({ uploads }) => uploads.every(({ parked }) => parked));
+  const hasReceipts = useLibrary(({ receipts }) => receipts.length > 0);
+  const hasSkipped = useImport(({ skippedCount }) => skippedCount > 0);
+  return hasEnded && (hasReceipts || hasSkipped) ? <Summary {...props} /> : null;
+}
+
 const styles = StyleSheet.create({
-  card: {
-    width: '100%',
-    maxWidth: size.form,
-    alignSelf: 'center',
-    borderRadius: radius.lg,
-    backgroundColor: color.page,
-    boxShadow: floatingShadow,
-  },
+  strip: { borderTopWidth: size.hairline, borderTopColor: color.hairline },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
   words: { flex: 1, paddingVertical: space.md, gap: space.xs },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.sm },

@@ -56,7 +56,9 @@ export function ProgressDisc({ status, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   disc: {
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
     padding: space.xs,
     borderRadius: radius.full,
     backgroundColor: color.ink,

@@ -6,7 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { BulkDating } from '@/features/dating';
-import { AddPhotosButton, ImportProgress } from '@/features/importing';
+import { AddPhotosButton, ImportProgress, ImportSummary } from '@/features/importing';
 import { refreshLibrary, useLibrary } from '@/features/library';
 import { StoriesView, StrandedTexts } from '@/features/stories';
 import { space } from '@/lib/tokens';
@@ -97,12 +97,15 @@ export function PhotosScreen(): ReactElement {
           <View style={styles.add}>
             <AddPhotosButton />
           </View>
-          <ImportProgress
-            onSetOneDate={setDatingIds}
-            onShowUndated={() => navigation.navigate('NeedsDate')}
-          />
+          <ImportProgress />
         </View>
       </View>
+      {!selection.isActive && view === 'photos' && (
+        <ImportSummary
+          onSetOneDate={setDatingIds}
+          onShowUndated={() => navigation.navigate('NeedsDate')}
+        />
+      )}
       <BulkDating
         photoIds={datingIds}
         onDated={selection.stop}
