@@ -12,6 +12,7 @@ const answers = {
   '/auth/options': { googleClientIds: {} },
   '/auth/signup': { token: 'secret', user, isNewUser: true },
   '/me': user,
+  '/me/campfire-stake': { hostedCount: 0, othersEntryCount: 0, shownPhotoIds: [] },
   '/photos': { photos: [], deletedIds: [], cursor: '1', more: false },
 };
 
