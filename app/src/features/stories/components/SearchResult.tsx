@@ -18,6 +18,11 @@ interface Props {
 
 const THUMB_SIZE = 72;
 
+/** It has no blurred placeholder: decoding one for each new row would slow the typing. */
+const Thumb = memo(function Thumb({ photo }: Pick<Props, 'photo'>): ReactElement {
+  return <PhotoImage photo={photo} size="thumb" placeholder={null} style={styles.thumb} />;
+});
+
 export const SearchResult = memo(function SearchResult({
   photo,
   terms,
@@ -27,7 +32,7 @@ export const SearchResult = memo(function SearchResult({
   const excerpt = excerptOf(photo.story ?? '', terms) ?? excerptOf(photo.fileName ?? '', terms);
   return (
     <Touchable style={styles.row} onPress={() => onOpen(photo.id)} testID="search-result">
-      <PhotoImage photo={photo} size="thumb" style={styles.thumb} />
+      <Thumb photo={photo} />
       <View style={styles.words}>
         <Text variant="smallStrong">{format.date(photo.shown)}</Text>
         <NativeText style={styles.excerpt} numberOfLines={excerpt ? undefined : 2}>

@@ -1,46 +1,29 @@
 /** The stories as a book, oldest first, and search over the whole library. */
 
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { useLibrary, type LibraryPhoto } from '@/features/library';
+import { useLibrary } from '@/features/library';
 import { size, space } from '@/lib/tokens';
 
 import { useSearch } from '../hooks/useSearch';
-import { BookPage } from './BookPage';
-import { SearchResult } from './SearchResult';
-import { StrandedTexts } from './StrandedTexts';
+import { Book } from './Book';
+import { SearchResults } from './SearchResults';
 
 interface Props {
   onOpenPhoto: (photoId: string) => void;
 }
 
-const keepsNoPosition = { disabled: true };
-const idOf = ({ id }: LibraryPhoto): string => id;
-
 export function StoriesView({ onOpenPhoto }: Props): ReactElement {
   const { t } = useTranslation();
   const photos = useLibrary((state) => state.photos);
-  const isOpen = useLibrary((state) => state.status === 'open');
-  const book = useMemo(() => photos.filter(({ story }) => story !== null).reverse(), [photos]);
   const [query, setQuery] = useState('');
   const [wasFocused, setWasFocused] = useState(false);
   const { terms, found } = useSearch(photos, useDeferredValue(query), useDeferredValue(wasFocused));
-  const results = useRef<FlashListRef<LibraryPhoto>>(null);
-  const [newest] = photos;
-
-  function search(text: string): void {
-    setQuery(text);
-    if (results.current?.getAbsoluteLastScrollOffset())
-      results.current.scrollToTop({ animated: false });
-  }
 
   return (
     <View style={styles.view}>
@@ -51,7 +34,7 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
           hideLabel
           placeholder={t('stories.search.placeholder')}
           value={query}
-          onChangeText={search}
+          onChangeText={setQuery}
           onFocus={() => setWasFocused(true)}
           autoCapitalize="none"
           autoCorrect={false}
@@ -62,7 +45,7 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
                 icon="close-circle"
                 tone="secondary"
                 label={t('stories.search.clear')}
-                onPress={() => search('')}
+                onPress={() => setQuery('')}
               />
             )
           }
@@ -74,52 +57,9 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
         )}
       </View>
       {found ? (
-        <FlashList
-          key="results"
-          ref={results}
-          data={found}
-          keyExtractor={idOf}
-          renderItem={({ item }) => (
-            <SearchResult photo={item} terms={terms} onOpen={onOpenPhoto} />
-          )}
-          maintainVisibleContentPosition={keepsNoPosition}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
-          ListEmptyComponent={
-            <EmptyState
-              icon="search-outline"
-              title={t('stories.search.noneTitle')}
-              body={t('stories.search.noneBody')}
-            />
-          }
-        />
+        <SearchResults found={found} terms={terms} onOpen={onOpenPhoto} />
       ) : (
-        <FlashList
-          key="book"
-          data={book}
-          keyExtractor={idOf}
-          renderItem={({ item }) => <BookPage photo={item} onOpen={onOpenPhoto} />}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={StrandedTexts}
-          ListEmptyComponent={
-            isOpen ? (
-              <EmptyState
-                icon="book-outline"
-                title={t('stories.book.emptyTitle')}
-                body={t('stories.book.emptyBody')}
-              >
-                {newest && (
-                  <Button
-                    label={t('stories.book.start')}
-                    compact
-                    onPress={() => onOpenPhoto(newest.id)}
-                  />
-                )}
-              </EmptyState>
-            ) : null
-          }
-        />
+        <Book onOpen={onOpenPhoto} />
       )}
     </View>
   );
@@ -135,5 +75,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     gap: space.sm,
   },
-  list: { paddingBottom: space.xxl },
 });

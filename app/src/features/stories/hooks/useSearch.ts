@@ -18,8 +18,10 @@ export function useSearch(
 ): Search {
   const needsKeys = isExpected || query !== '';
   const entries = useMemo(() => (needsKeys ? searchEntries(photos) : []), [photos, needsKeys]);
-  return useMemo(() => {
-    const terms = searchTerms(query);
-    return { terms, found: terms.length > 0 ? searchPhotos(entries, query) : null };
-  }, [entries, query]);
+  const terms = useMemo(() => searchTerms(query), [query]);
+  const found = useMemo(
+    () => (terms.length > 0 ? searchPhotos(entries, query) : null),
+    [entries, terms, query],
+  );
+  return { terms, found };
 }

@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useLibrary } from '@/features/library';
+
+import { BookPage } from './BookPage';
+import { StrandedTexts } from './StrandedTexts';
+
+interface Props {
+  onOpen: (photoId: string) => void;
+}
+
+/** Every story, oldest first. */
+export const Book = memo(function Book({ onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const photos = useLibrary((state) => state.photos);
+  const isOpen = useLibrary((state) => state.status === 'open');
+  const pages = useMemo(() => photos.filter(({ story }) => story !== null).reverse(), [photos]);
+  const [newest] = photos;
+
+  return (
+    <FlashList
+      data={pages}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <BookPage photo={item} onOpen={onOpen} />}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={StrandedTexts}
+      ListEmptyComponent={
+        isOpen ? (
+          <EmptyState
+            icon="book-outline"
+            title={t('stories.book.emptyTitle')}
+            body={t('stories.book.emptyBody')}
+          >
+            {newest && (
+              <Button label={t('stories.book.start')} compact onPress={() => onOpen(newest.id)} />
+            )}
+          </EmptyState>
+        ) : null
+      }
+    />
+  );
+});
