@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { color, size, space } from '@/lib/tokens';
+
+const NARROWEST_FOR_HEADLINE = 360;
 
 const views = ['photos', 'stories'] as const;
 export type LibraryView = (typeof views)[number];
@@ -19,6 +21,7 @@ interface Props {
 /** The page's title, which is also the switch between the grid and the stories. */
 export function PhotosBar({ view, onChange, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROWEST_FOR_HEADLINE;
   return (
     <View style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
@@ -32,7 +35,7 @@ export function PhotosBar({ view, onChange, children }: Props): ReactElement {
             testID={`show-${name}`}
           >
             <Text
-              variant="headline"
+              variant={isNarrow ? 'title' : 'headline'}
               accent={name === 'stories'}
               tone={name === view ? 'primary' : 'secondary'}
               maxFontSizeMultiplier={1.2}
