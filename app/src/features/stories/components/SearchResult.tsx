@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -17,9 +17,16 @@ interface Props {
 }
 
 const THUMB_SIZE = 72;
+const THUMB_DELAY_MS = 200;
 
-/** It has no blurred placeholder: decoding one for each new row would slow the typing. */
+/** A row that the next keystroke replaces never fetches its picture, which saves time and data. */
 const Thumb = memo(function Thumb({ photo }: Pick<Props, 'photo'>): ReactElement {
+  const [settledId, setSettledId] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledId(photo.id), THUMB_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [photo.id]);
+  if (settledId !== photo.id) return <View style={styles.thumb} />;
   return <PhotoImage photo={photo} size="thumb" placeholder={null} style={styles.thumb} />;
 });
 
