@@ -3,4 +3,4 @@ export { StoryEditor } from './components/StoryEditor';
 export { storyType } from './components/story-type';
 export { StrandedTexts } from './components/StrandedTexts';
 export { useExport } from './hooks/useExport';
-export { useStoryEditor, type StoryEditing } from './hooks/useStoryEditor';
+export { useStoryEditor } from './hooks/useStoryEditor';
