@@ -1,6 +1,8 @@
 import type { Persona } from '@family/core';
 import type { SchemaModule } from 'kysely';
 
+import { key, ofUser, required } from './columns';
+
 export interface ReflectionRow {
   id: string;
   userId: string;
@@ -21,14 +23,14 @@ export interface ReflectionTables {
 export async function createReflectionTables(schema: SchemaModule): Promise<void> {
   await schema
     .createTable('reflections')
-    .addColumn('id', 'text', (column) => column.notNull().primaryKey())
-    .addColumn('userId', 'text', (column) => column.notNull())
-    .addColumn('photoId', 'text', (column) => column.notNull())
-    .addColumn('persona', 'text', (column) => column.notNull())
-    .addColumn('text', 'text', (column) => column.notNull())
-    .addColumn('localDate', 'text', (column) => column.notNull())
-    .addColumn('createdAt', 'bigint', (column) => column.notNull())
-    .addColumn('isSample', 'integer', (column) => column.notNull())
+    .addColumn('id', 'text', key)
+    .addColumn('userId', 'text', required)
+    .addColumn('photoId', 'text', required)
+    .addColumn('persona', 'text', required)
+    .addColumn('text', 'text', required)
+    .addColumn('localDate', 'text', required)
+    .addColumn('createdAt', 'bigint', required)
+    .addColumn('isSample', 'integer', required)
     .addForeignKeyConstraint(
       'reflectionsPhoto',
       ['userId', 'photoId'],
@@ -44,10 +46,8 @@ export async function createReflectionTables(schema: SchemaModule): Promise<void
     .execute();
   await schema
     .createTable('dailyQuotas')
-    .addColumn('userId', 'text', (column) =>
-      column.notNull().primaryKey().references('users.id').onDelete('cascade'),
-    )
-    .addColumn('localDate', 'text', (column) => column.notNull())
-    .addColumn('used', 'integer', (column) => column.notNull())
+    .addColumn('userId', 'text', (column) => ofUser(column).primaryKey())
+    .addColumn('localDate', 'text', required)
+    .addColumn('used', 'integer', required)
     .execute();
 }
