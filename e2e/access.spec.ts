@@ -1,22 +1,5 @@
-import type { Page } from '@playwright/test';
-import axe from 'axe-core';
-
 import { expect, signIn, test } from './support';
-
-/** Polls, because a screen that is still fading in has too little contrast. */
-async function expectAccessible(page: Page, screen: string) {
-  await page.evaluate(axe.source);
-  const violations = () =>
-    page.evaluate(async () => {
-      const results = await window.axe.run({
-        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-      });
-      return results.violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`),
-      );
-    });
-  await expect.poll(violations, { message: screen }).toEqual([]);
-}
+import { audit } from './support/audit';
 
 for (const language of ['en', 'bn']) {
   test.describe(`axe finds no WCAG AA violation in "${language}"`, () => {
@@ -26,11 +9,11 @@ for (const language of ['en', 'bn']) {
       await page.goto('/app/');
       await expect(page.getByTestId('sign-in')).toBeVisible();
       await expect(page.locator('html')).toHaveAttribute('lang', language);
-      await expectAccessible(page, 'Welcome');
+      await audit(page, 'Welcome');
 
       await page.getByTestId('show-sign-up').click();
       await expect(page.getByTestId('name-input')).toBeVisible();
-      await expectAccessible(page, 'Sign-up');
+      await audit(page, 'Sign-up');
     });
 
     test('on Photos, a photo and its date control', async ({ page, account, api }) => {
@@ -43,15 +26,15 @@ for (const language of ['en', 'bn']) {
       await signIn(page, account);
       const tile = page.getByTestId(`photo-tile-${photo.id}`);
       await expect(tile).toBeVisible();
-      await expectAccessible(page, 'Photos');
+      await audit(page, 'Photos');
 
       await tile.click();
       await expect(page.getByTestId('story-input')).toBeVisible();
-      await expectAccessible(page, 'A photo');
+      await audit(page, 'A photo');
 
       await page.getByTestId('date-field').click();
       await expect(page.getByTestId('date-text')).toBeVisible();
-      await expectAccessible(page, 'The date control');
+      await audit(page, 'The date control');
     });
   });
 }
