@@ -49,12 +49,11 @@ export function PhotoGrid(props: Props): ReactElement {
   const { width } = useWindowDimensions();
   const columns = columnsFor(width);
   const grid = useMemo(() => gridOf(sections, columns), [sections, columns]);
-  const { list, scrubber, onScroll, onScrub } = useGridScroll(grid, columns);
+  const { list, scrubber, onScroll, onScrub, showRow } = useGridScroll(grid, columns);
   const [isPulled, setPulled] = useState(false);
 
   useImperativeHandle(ref, () => ({
-    showSection: (index) =>
-      void list.current?.scrollToIndex({ index: grid.headerRows[index] ?? 0 }),
+    showSection: (index) => showRow(grid.headerRows[index] ?? 0),
   }));
 
   const press = useCallback(

@@ -17,9 +17,12 @@ interface GridScroll {
   scrubber: RefObject<ScrubberHandle | null>;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   onScrub: (fraction: number, isFinal: boolean) => string;
+  showRow: (index: number) => void;
 }
 
 const SCREENS_BEFORE_SCRUBBER = 1.5;
+/** A glide would draw every row on its way, and swallow the person's own scrolling meanwhile. */
+const atOnce = { animated: false };
 
 export function useGridScroll(grid: Grid<LibraryPhoto>, columns: number): GridScroll {
   const format = useFormat();
@@ -34,12 +37,15 @@ export function useGridScroll(grid: Grid<LibraryPhoto>, columns: number): GridSc
     const index = displacedRow(row, grid, columns);
     if (index === null) return;
     firstVisible.current.row = grid.rows[index];
-    void list.current?.scrollToIndex({ index, viewOffset: hiddenHeight });
+    void list.current?.scrollToIndex({ index, viewOffset: hiddenHeight, ...atOnce });
   }, [grid, columns]);
+
+  const showRow = (index: number): void => void list.current?.scrollToIndex({ index, ...atOnce });
 
   return {
     list,
     scrubber,
+    showRow,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       if (!list.current) return;
       const { startIndex, endIndex } = list.current.computeVisibleIndices();
@@ -52,11 +58,9 @@ export function useGridScroll(grid: Grid<LibraryPhoto>, columns: number): GridSc
     },
     onScrub(fraction, isFinal) {
       const index = Math.max(1, Math.round(fraction * (rows.length - 1)));
-      if (isFinal) void list.current?.scrollToIndex({ index: fraction === 0 ? 0 : index });
-      else {
-        const offset = list.current?.getLayout(index)?.y ?? 0;
-        list.current?.scrollToOffset({ offset, animated: false });
-      }
+      if (isFinal) showRow(fraction === 0 ? 0 : index);
+      else
+        list.current?.scrollToOffset({ offset: list.current.getLayout(index)?.y ?? 0, ...atOnce });
       const row = rows[index];
       return row && row.kind !== 'top' ? format.date(row.section.date) : '';
     },
