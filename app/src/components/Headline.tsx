@@ -9,12 +9,14 @@ interface Props {
   variant?: 'hero' | 'display' | 'headline' | 'title';
 }
 
+const MOST_SCALE = 1.4;
+
 export function Headline({ lead, accent, variant = 'headline' }: Props): ReactElement {
   return (
-    <Text variant={variant} role="heading" maxFontSizeMultiplier={1.4}>
+    <Text variant={variant} role="heading" maxFontSizeMultiplier={MOST_SCALE}>
       {lead}
       {variant === 'display' ? '\n' : ' '}
-      <Text variant={variant} accent>
+      <Text variant={variant} accent maxFontSizeMultiplier={MOST_SCALE}>
         {accent}
       </Text>
     </Text>

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, radius, size, space } from '@/lib/tokens';
 
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Surface } from './surface';
 import { Text } from './Text';
 
@@ -34,23 +35,15 @@ export function Sheet({
   // A browser stacks modals in the order that they mount, so a closed one must not be mounted.
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <Surface dark={false}>
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.scrim, { paddingTop: top + space.xl }]}
         >
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <View testID={testID} style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
             <View style={styles.bar}>
-              <Text variant="title" role="heading" style={styles.title}>
+              <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
                 {title}
               </Text>
               <IconButton
@@ -65,15 +58,18 @@ export function Sheet({
             </ScrollView>
             {footer && <View style={styles.content}>{footer}</View>}
           </View>
+          {/* After the sheet, or it would take the keyboard's first focus. */}
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         </KeyboardAvoidingView>
       </Surface>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
   sheet: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: size.form,

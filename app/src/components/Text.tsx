@@ -27,7 +27,10 @@ export function Text({
     <NativeText
       {...props}
       style={[
-        typeStyle(variant, scriptOf(words.join('')), accent),
+        typeStyle(variant, scriptOf(words.join('')), {
+          isAccent: accent,
+          mostScale: props.maxFontSizeMultiplier,
+        }),
         { color: palette[tone] },
         centered && { textAlign: 'center' },
         style,

@@ -2,13 +2,14 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 
 import { color, radius, space } from '@/lib/tokens';
 
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Surface } from './surface';
 import { Text } from './Text';
 
@@ -30,8 +31,11 @@ function answer(yes: boolean): void {
   useAsked.setState({ asked: null });
 }
 
+/** Answers no. A question must not outlast the screen that asked it. */
+export const withdrawQuestion = (): void => answer(false);
+
 export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
 }
 
@@ -45,16 +49,9 @@ function AboveEverything({
 }): ReactElement {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={label} onClose={withdrawQuestion}>
       {children}
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -86,7 +83,7 @@ export function ConfirmHost(): ReactElement | null {
               label={asked.cancel ?? t('common.cancel')}
               kind="quiet"
               compact
-              onPress={() => answer(false)}
+              onPress={withdrawQuestion}
               testID="confirm-cancel"
             />
           </View>

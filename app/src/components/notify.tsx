@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { useReducedMotion } from '@/lib/reduced-motion';
 import { color, floatingShadow, radius, size, space } from '@/lib/tokens';
 
 import { Button } from './Button';
@@ -66,10 +67,13 @@ function NoticePill({ props, isVisible }: ToastConfigParams<Notice>): ReactEleme
 }
 
 const config = { notice: (params: ToastConfigParams<Notice>) => <NoticePill {...params} /> };
+const atOnce = { type: 'timing', duration: 0 } as const;
 
 /** Notices sit below the header, so that they never cover Back or Save. */
 export function NoticeHost(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + size.header} />;
+  const topOffset = useSafeAreaInsets().top + size.header;
+  const animation = useReducedMotion() ? atOnce : undefined;
+  return <Toast config={config} topOffset={topOffset} animationConfig={animation} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@
 import type { TextStyle } from 'react-native';
 
 import { fontFamily, type Face, type Script } from './fonts';
+import { scaled } from './text-scale';
 
 interface Step {
   face: Face;
@@ -37,21 +38,28 @@ export function scriptOf(text: string): Script {
 }
 
 /** Bengali stacks marks above and below: it needs taller lines, and tracking breaks its joins. */
-function bengaliMetrics({ size }: Step): TextStyle {
+function inBengali({ face, size }: Step): Step {
   const isLarge = size >= LARGE_TYPE;
-  const fontSize = isLarge ? Math.round(size * 0.9) : Math.max(size, 13);
-  return { fontSize, lineHeight: Math.round(fontSize * (isLarge ? 1.45 : 1.6)), letterSpacing: 0 };
+  const fitted = isLarge ? Math.round(size * 0.9) : Math.max(size, 13);
+  return { face, size: fitted, line: Math.round(fitted * (isLarge ? 1.45 : 1.6)), tracking: 0 };
 }
 
-export function typeStyle(variant: TextVariant, script: Script, isAccent = false): TextStyle {
-  const step: Step = scale[variant];
-  const family = { fontFamily: fontFamily(isAccent ? 'accent' : step.face, script) };
-  if (script === 'bengali') return { ...family, ...bengaliMetrics(step) };
+function inLatin(step: Step, isAccent: boolean): Step {
+  return isAccent ? { ...step, size: step.size + ACCENT_GROWTH, tracking: 0 } : step;
+}
+
+export function typeStyle(
+  variant: TextVariant,
+  script: Script,
+  { isAccent = false, mostScale }: { isAccent?: boolean; mostScale?: number | null } = {},
+): TextStyle {
+  const isLatin = script === 'latin';
+  const step = isLatin ? inLatin(scale[variant], isAccent) : inBengali(scale[variant]);
   return {
-    ...family,
-    fontSize: step.size + (isAccent ? ACCENT_GROWTH : 0),
-    lineHeight: step.line,
-    letterSpacing: isAccent ? 0 : step.tracking,
-    textTransform: variant === 'label' ? 'uppercase' : undefined,
+    fontFamily: fontFamily(isAccent ? 'accent' : step.face, script),
+    fontSize: scaled(step.size, mostScale),
+    lineHeight: scaled(step.line, mostScale),
+    letterSpacing: step.tracking,
+    textTransform: isLatin && variant === 'label' ? 'uppercase' : undefined,
   };
 }

@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmHost } from '@/components/confirm';
+import { ConfirmHost, withdrawQuestion } from '@/components/confirm';
 import { NoticeHost } from '@/components/notify';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { loadFonts } from '@/lib/fonts';
@@ -55,6 +55,7 @@ export function App(): ReactElement | null {
                 linking={linking}
                 documentTitle={{ formatter: () => t('common.appName') }}
                 onReady={SplashScreen.hide}
+                onStateChange={withdrawQuestion}
               >
                 <RootStack />
               </NavigationContainer>

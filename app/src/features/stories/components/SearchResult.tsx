@@ -5,6 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { PhotoImage, type LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
+import { scaled } from '@/lib/text-scale';
 import { color, radius, size, space } from '@/lib/tokens';
 
 import { excerptOf } from '../search/excerpt';
@@ -75,6 +76,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.field,
   },
   words: { flex: 1 },
-  excerpt: { ...storyType, fontSize: 17, lineHeight: 28 },
+  excerpt: { ...storyType, fontSize: scaled(17), lineHeight: scaled(28) },
   match: { backgroundColor: color.highlight },
 });
