@@ -61,6 +61,33 @@ describe('dateInName', () => {
     ['১৯৮৮ সালের আগষ্ট মাসে.jpg', '1988-08 name'],
     ['১লা মে, ১৯৯৫.jpg', '1995-05-01 name'],
     ['গ্রামে ১৯৯৫.jpg', '1995 name'],
+    ['একুশে ফেব্রুয়ারি ১৯৫২.jpg'.normalize('NFD'), '1952-02-21 name'],
+    ['৫ অক্\u200cটোবার ১৯৯০.jpg', '1990-10-05 name'],
+    ['৭১ সালে আব্বা.jpg', '1971 name'],
+    ['Abba ’85 Dhaka.jpg', '1985 name'],
+    ['wedding 16-12-71.jpg', '1971-12-16 name'],
+    ['wedding 05.06.85.jpg', '1985 name'],
+    ['16 Dec 47 biye.jpg', '1947-12-16 name'],
+    ['5 Agust 1985.jpg', '1985-08-05 name'],
+    ['JUNE1985.JPG', '1985-06 name'],
+    ['\u200e16\u200e—\u200e12\u200e—\u200e1971.jpg', '1971-12-16 name'],
+    ['1971-12-00.jpg', '1971-12 name'],
+    ['1971-00-00 nana.jpg', '1971 name'],
+    ['12-15 June 1985.jpg', '1985-06 name'],
+    ['Jun-Jul 1985.jpg', '1985 name'],
+    ['Session 2005-06.jpg', '2005 name'],
+    ['2005-06 picnic.jpg', '2005-06 name'],
+    ['001 1998 Sylhet.jpg', '1998 name'],
+    ['Wedding%20June%201985.jpg', '1985-06 name'],
+    ['IMG_٢٠٢٠١٠١٨_١٠١١١٢.jpg', '2020-10-18 10:11:12 name'],
+    ['25122008123.jpg', '2008-12-25 name'],
+    ['img20200304_05060712.jpg', '2020-03-04 05:06:07 scanned'],
+    ['IMG_20200304_0001.jpg', '2020-03-04 scanned'],
+    ['CCF25032020_0001.jpg', '2020-03-25 scanned'],
+    ['DocScanner 25 Mar 2021.jpg', '2021-03-25 scanned'],
+    ['Bildschirmfoto 2021-03-04 um 05.06.07.png', '2021-03-04 received'],
+    ['WhatsApp Image 2023-03-04 at 05.06.07_19850612.jpg', '2023-03-04 05:06:07 received'],
+    ['PhotoEditor_20190304_050607123.jpg', '2019-03-04 05:06:07 edited'],
   ])('reads %s as %s', (name, expected) => {
     expect(summary(name)).toBe(expected);
   });
@@ -98,9 +125,29 @@ describe('dateInName', () => {
     'holud 31-02-1992.jpg',
     'reunion 2031.jpg',
     'map 1849.jpg',
+    'My%20Photo%2012.jpg',
+    '১৯৮০-র দশকে.jpg',
+    '২০০০ টাকা.jpg',
+    'বাসা নং ১৯৮৫.jpg',
+    'before 1965.jpg',
+    '১৯৭১ সালের আগে.jpg',
+    'Nana (1921-94).jpg',
+    'Abba 71.jpg',
+    'wedding 25.12.05.jpg',
+    'Photo at 10.11.55.jpg',
+    'hpim1985.jpg',
+    'FullSizeRender 1985.jpg',
+    'af4dec53-a08a-4bf0-b5d1-d68e96855543.jpg',
+    '1712345678.jpg',
+    '01312022412.jpg',
     '',
   ])('finds no date in %j', (name) => {
     expect(summary(name)).toBeNull();
+  });
+
+  it("reads seconds since 1970 after a picture's word, as a guess", () => {
+    const noon = new Date(2021, 1, 3, 12).getTime() / 1000;
+    expect(summary(`photo${noon}.jpeg`)).toBe('2021-02-03 12:00:00 received');
   });
 
   it('takes the one reading of an ambiguous date that is not in the future', () => {

@@ -1,6 +1,6 @@
 /** The one reader of dates in text. Typed dates, file names and stories each sift what it finds. */
 
-import { MONTH_WORD, monthOfWord } from './month-words';
+import { LETTER, MONTH_WORD, monthOfWord } from './month-words';
 import { dateParts, dateProblem, partialDate, type PartialDate } from './partial-date';
 
 export interface DateMention {
@@ -15,18 +15,16 @@ interface DateForm {
   read: (...captured: string[]) => PartialDate[];
 }
 
-/** `\b` does not know Bangla letters. */
-export const LETTER = '[a-z\\u0980-\\u09e3]';
-
 const YEAR = '([12]\\d{3})';
 const RECENT_YEAR = '((?:1[89]|20)\\d\\d)';
 const NUMBER = '(\\d\\d?)';
 const MONTH_DIGITS = '(0[1-9]|1[0-2])';
-const DAY = `${NUMBER}(?: ?(?:st|nd|rd|th|লা|রা|ঠা|শে|ই|এ))?`;
+const DAY = `${NUMBER}(?: ?(?:st|nd|rd|th|লা|রা|ঠা|শে|ই|এ|তারিখে?))?`;
 const MONTH = `(?<!${LETTER})(${MONTH_WORD})(?:ের|ে|র)?(?!${LETTER})(?: মাস(?:ের|ে)?)?`;
-const GAP = "[ _.,/'’–-]{0,3}(?:of )?";
-const OF_YEAR = '(?: ?(?:সালের|সনের|সাল|এর))?';
-const MARK = '(?: ?[-_./:–।] ?| )';
+const GAP = "[ _.,/'’-]{0,3}(?:of )?";
+const OF_YEAR = '(?:[ -]?(?:সালের|সনের|সাল|এর|র))?';
+const MARK = '(?: ?[-_./:।] ?| )';
+const THROUGH = '(?:-| to | থেকে )';
 /** In 25-11-2021_10-20, what follows the year is a time. */
 const NOT_AFTER_DAY_AND_MONTH = '(?<!(?<!\\d)\\d\\d?[-_./]\\d\\d?[-_./])';
 
@@ -60,11 +58,21 @@ const FORMS = [
     reading,
   ),
   form(
-    `${RECENT_YEAR}${MONTH_DIGITS}([0-3]\\d)(?=(?:[0-2]\\d[0-5]\\d(?:[0-5]\\d{1,4})?)?(?!\\d))\\d*`,
+    `(?!18\\d{7})${RECENT_YEAR}${MONTH_DIGITS}([0-3]\\d)(?=(?:[0-2]\\d[0-5]\\d(?:[0-5]\\d{1,4})?)?(?!\\d))\\d*`,
     reading,
   ),
   form(`${NUMBER}${MARK}${NUMBER}${MARK}${YEAR}`, eitherOrder),
   form(`([0-3]\\d)([0-3]\\d)${RECENT_YEAR}`, eitherOrder),
+  // Older phones follow that with a counter, and scanners with the time. A mobile number starts 013 to 019.
+  form(
+    `(?!01[3-9]\\d{8}(?!\\d))([0-3]\\d)([0-3]\\d)(20[0-2]\\d)(?:\\d{3}|[0-2]\\d(?:[0-5]\\d){2})`,
+    eitherOrder,
+  ),
+  // Of a span, only what both ends share is certain.
+  form(`(?<!\\d[-_./:])\\d\\d?${THROUGH}${DAY}${GAP}${MONTH}${GAP}${YEAR}`, (_, month, year) =>
+    reading(year, month),
+  ),
+  form(`${MONTH}${THROUGH}${MONTH}${GAP}${YEAR}`, (_, __, year) => reading(year)),
   form(`${DAY}${GAP}${MONTH}${GAP}${YEAR}`, (day, month, year) => reading(year, month, day)),
   form(`${MONTH}${GAP}${DAY}${GAP}(?<!\\d)${YEAR}`, (month, day, year) =>
     reading(year, month, day),
@@ -75,8 +83,8 @@ const FORMS = [
   form(`${MONTH}${GAP}${YEAR}`, (month, year) => reading(year, month)),
   form(`${YEAR}${OF_YEAR}${GAP}${MONTH}(?:${GAP}${DAY})?`, reading),
   // Beside a year, a lone digit or a number after a space is more often a count than a month.
-  form(`${YEAR}(?:[-./–]|(?<=^\\d{4})_)${MONTH_DIGITS}`, reading),
-  form(`${MONTH_DIGITS}[-./–]${YEAR}`, (month, year) => reading(year, month)),
+  form(`${YEAR}(?:[-./]|(?<=^\\d{4})_)${MONTH_DIGITS}`, reading),
+  form(`${MONTH_DIGITS}[-./]${YEAR}`, (month, year) => reading(year, month)),
   form(YEAR, reading),
 ];
 
@@ -85,7 +93,7 @@ export function hidden(found: string): string {
   return '#'.repeat(found.length);
 }
 
-/** Every date in text that `searchKey` has folded, the fullest forms first. */
+/** Every date in text that `dateKey` has folded, the fullest forms first. */
 export function dateMentions(key: string): DateMention[] {
   const mentions: DateMention[] = [];
   let unread = key;

@@ -2,20 +2,23 @@
 
 import { searchKey } from '../text/search-key';
 
+/** `\b` does not know Bangla letters. */
+export const LETTER = '[a-z\\u0980-\\u09e3]';
+
 // In Bangla the long and short i, and the three s letters, are swapped freely.
 const SPELLINGS = [
-  'jan(?:uary)?|জানু(?:(?:য়া|আ)র[িী])?',
-  'feb(?:r?uary)?|ফেব(?:্র[ুূ](?:(?:য়া|আ)র[িী])?)?',
+  'jan(?:u[ae]?r[yi])?|জানু(?:(?:য়া|আ)র[িী])?',
+  'feb(?:r?u[ae]?r[yi])?|ফেব(?:্র[ুূ](?:(?:য়া|আ)র[িী])?)?',
   'mar(?:ch)?|মার্চ',
   'apr(?:il)?|এপ্র[িী]ল',
   'may|মে',
   'june?|জ[ুূ]ন',
   'july?|জ[ুূ]লাই',
-  'aug(?:ust)?|[আঅ]গা?[সষশ]্ট',
-  'sep(?:t(?:ember)?)?|সেপ্টে(?:ম্বর)?',
-  'oct(?:ober)?|অক্টো(?:বর)?',
-  'nov(?:ember)?|নভে(?:ম্বর)?',
-  'dec(?:ember)?|ডিসে(?:ম্বর)?',
+  'aug|au?g[uea]st|[আঅ]গা?[সষশ]্ট',
+  'sep(?:t(?:emb[ea]r)?)?|সেপ্টে(?:ম্বা?র)?',
+  'oct(?:ob[ea]r)?|অক্টো(?:বা?র)?',
+  'nov(?:emb[ea]r)?|নভে|ন[ভব]েম্বা?র',
+  'dec|d[ei][cs]emb[ea]r|ডিসে(?:ম্বা?র)?',
 ].map(searchKey);
 
 const WHOLE_WORDS = SPELLINGS.map((spelling) => new RegExp(`^(?:${spelling})$`));

@@ -7,7 +7,8 @@ import type { EmbeddedTags } from './embedded-tags';
 
 const SCANNER =
   /scan|noritsu|\bqss|frontier|\bsp-?[1-3]\d00\b|perfection|expression|pakon|plustek|opticfilm|silverfast|fastfoto|photomyne|(?:office|desk|laser)jet|\b(?:mfc|dcp)-|\blide\b|\bm[gpx]\d+ series/i;
-const FACTORY_DAYS = ['1969-12-31', '1970-01-01', '1980-01-01', '2000-01-01'];
+/** A clock that starts in 1970 runs on from there. */
+const FACTORY_DAYS = /^(?:1899-12-30|1969-12-31|1970-01-..|1980-01-01|2000-01-01)$/;
 const FACTORY_TIMES = /^(?:\d{4}-01-01 (?:00:00:\d\d|12:00:00)|2002-12-08 12:00:00)$/;
 const FIRST_YEAR_OF_HOME_SCANNERS = 1990;
 
@@ -22,9 +23,7 @@ export function couldBeScanDay(date: PartialDate): boolean {
 
 /** A clock that was never set starts on a New Year's Day. Many Android cameras write one day in 2002. */
 export function isUnsetClock({ date, time }: WallClock): boolean {
-  return (
-    time !== undefined && (FACTORY_DAYS.includes(date) || FACTORY_TIMES.test(`${date} ${time}`))
-  );
+  return time !== undefined && (FACTORY_DAYS.test(date) || FACTORY_TIMES.test(`${date} ${time}`));
 }
 
 /** A camera's own stamp in a name has a time, and can be in UTC, so only a typed date counts. */

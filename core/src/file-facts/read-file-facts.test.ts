@@ -102,6 +102,9 @@ describe.each([
     [{ libraryTime: 1_691_000_000 }, 'needs a date'],
     [{ libraryTime: 1_691_000_000_000_000 }, 'needs a date'],
     [{ libraryTime: NaN }, 'needs a date'],
+    [{ original: 'Mon Mar 04 05:06:07 GMT+06:00 2019' }, '2019-03-04, camera'],
+    [{ original: '1970:01:18 05:06:07' }, '1970-01-18, camera, needs a date'],
+    [{ original, fileName: 'IMG_20221128_0001.jpg' }, '2022-11-28, scanned, needs a date'],
     [{ original: '1998:01:01 00:00:00' }, '1998-01-01, camera, needs a date'],
     [{ original: '1970:01:01 06:12:40' }, '1970-01-01, camera, needs a date'],
     [{ original: '2019:01:01 00:15:00' }, '2019-01-01, camera'],
@@ -132,18 +135,32 @@ describe('the caption of a file', () => {
     'DCIM\\100GOPRO',
     'Created with GIMP',
     'Pentax',
+    'fptbty',
+    'Back Camera',
+    'Processed With Darkroom',
+    'FBMD01000a9c0d0000',
     '   ',
   ])('is not %j', async (ImageDescription) => {
     expect((await facts({ main: { ImageDescription, Make: 'PENTAX' } })).caption).toBeNull();
   });
 
-  it.each(['নানুর বাড়ি, সিলেট', 'Abba', 'Abba with his first camera', 'Eid 1994'])(
-    'is %j',
-    async (caption) => {
-      const main = { ImageDescription: 'SONY DSC' };
-      expect((await facts({ main, xmp: xmpCaption(caption) })).caption).toBe(caption);
-    },
-  );
+  it.each([
+    'নানুর বাড়ি, সিলেট',
+    'Abba',
+    'amma',
+    'My first digital camera',
+    'Dada: Karim; Dadi: Amina; Abba',
+    'Eid 1994',
+  ])('is %j', async (caption) => {
+    const main = { ImageDescription: 'SONY DSC' };
+    expect((await facts({ main, xmp: xmpCaption(caption) })).caption).toBe(caption);
+  });
+
+  it('is not the mode that a phone wrote', async () => {
+    expect(
+      (await facts({ main: { ImageDescription: 'vivi', Make: 'HUAWEI' } })).caption,
+    ).toBeNull();
+  });
 
   it('is found behind boilerplate in another tag', async () => {
     const file = { main: { ImageDescription: 'At the ghat' }, xmp: xmpCaption('SONY DSC') };

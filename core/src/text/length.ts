@@ -1,6 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { limits } from '../limits';
+import { withoutInvisible } from './invisible';
 
 export type TextProblem = 'text_empty' | 'text_too_long';
 
@@ -13,7 +14,7 @@ export function textLength(text: string): number {
 
 /** `trim()` alone would leave a lone joiner. */
 export function isBlank(text: string): boolean {
-  return !/[^\s\u200b-\u200d]/.test(text);
+  return !/\S/.test(withoutInvisible(text));
 }
 
 export function isTooLong(text: string, maxLength: number): boolean {
