@@ -1,7 +1,5 @@
 /** The one place where an account opens on this device, closes, and is wiped from it. */
 
-import { Image } from 'expo-image';
-
 import { endSession, markWiped, restoreSession, useSession } from '@/features/auth';
 import { closeCampfires, openCampfires, wipeCampfires } from '@/features/campfires';
 import { runImports, wipeImports } from '@/features/importing';
@@ -9,6 +7,7 @@ import { closeLibrary, openLibrary, wipeLibrary } from '@/features/library';
 import { onUnauthorized } from '@/lib/http';
 import { queryClient } from '@/lib/query-client';
 import { removeSavedArchive } from '@/platform/save-archive';
+import { forgetImages } from '@/platform/server-images';
 import { tokenStore } from '@/platform/token';
 
 function open(userId: string): void {
@@ -16,18 +15,18 @@ function open(userId: string): void {
   openCampfires(userId);
 }
 
-/** Stops all work for the account, and keeps what it has stored. */
+/** Stops all work for the account, and keeps what it has stored, but for its images. */
 async function close(): Promise<void> {
   const campfiresClosed = closeCampfires();
   queryClient.clear();
-  await Promise.all([closeLibrary(), campfiresClosed]);
+  await Promise.all([closeLibrary(), campfiresClosed, forgetImages()]);
 }
 
 async function wipe(userId: string): Promise<void> {
   await wipeLibrary(userId);
   await wipeCampfires(userId);
   await wipeImports(userId);
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await forgetImages();
   removeSavedArchive();
   await markWiped(userId);
 }

@@ -1,7 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import * as contract from '@family/core/contract';
-import type { FastifyReply } from 'fastify';
 
 import type { Api } from '../../http/api';
 import type { Services } from '../../infra/services';
@@ -17,11 +16,6 @@ const config = { isPublic: true, rateLimit: { max: 1200, timeWindow: 60_000 } };
 
 /** Asking for a code always takes this long, whether or not there is a letter to send. */
 const FORGOT_ANSWER_MS = 300;
-
-/** Also asks a browser to drop the images that it has cached. */
-export function answerSignedOut(reply: FastifyReply): FastifyReply {
-  return reply.code(204).header('clear-site-data', '"cache"').send();
-}
 
 /** Runs before any body is read, on every route that does not call itself public. */
 export function requireSignIn(api: Api, { db }: Services): void {
@@ -83,7 +77,7 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.post('/auth/logout', async ({ caller }, reply) => {
     await endSession(db, caller);
-    return answerSignedOut(reply);
+    return reply.code(204).send();
   });
 
   api.get('/me', { schema: { response: { 200: contract.user } } }, async ({ caller }) =>

@@ -12,8 +12,6 @@ import { listCampfires, readCampfire, readStake } from './listing';
 import { joinCampfire, leaveCampfire, listMembers, removeMember } from './members';
 
 const params = contract.idParams;
-/** Access to a shared image can end at any time, and a browser's copy would outlive it. */
-const NEVER_KEPT = { 'cache-control': 'private, no-store' };
 
 function visitOf({ caller, params }: { caller: Caller; params: { id: string } }): Visit {
   return { campfireId: params.id, userId: caller.userId };
@@ -49,12 +47,7 @@ function entryRoutes(api: Api, services: Services): void {
       `/entries/:id/photo/${size}`,
       { schema: { params }, compress: false },
       async ({ caller, params }, reply) =>
-        sendImage(
-          reply.headers(NEVER_KEPT),
-          media,
-          await sharedFileId(db, caller.userId, params.id),
-          size,
-        ),
+        sendImage(reply, media, await sharedFileId(db, caller.userId, params.id), size),
     );
   }
 }

@@ -14,12 +14,6 @@ import { readUploadForm } from './upload-form';
 const params = contract.idParams;
 const photoOrClash = { 200: contract.photo, 409: contract.photoErrorBody };
 
-/** A browser may keep an image, but can use its copy only with the token that fetched it. */
-const IMAGE_CACHING = {
-  'cache-control': 'private, max-age=31536000, immutable',
-  vary: 'Authorization',
-};
-
 function keyOf({ caller, params }: { caller: Caller; params: { id: string } }): PhotoKey {
   return { ownerId: caller.userId, id: params.id };
 }
@@ -91,7 +85,7 @@ export function photoRoutes(api: Api, services: Services): void {
       { schema: { params }, compress: false },
       async (request, reply) => {
         const { storageFileId } = await requirePhoto(db, keyOf(request));
-        return sendImage(reply.headers(IMAGE_CACHING), media, storageFileId, size);
+        return sendImage(reply, media, storageFileId, size);
       },
     );
   }

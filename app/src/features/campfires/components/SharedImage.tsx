@@ -2,7 +2,7 @@ import type { Entry } from '@family/core/contract';
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
 
-import { authHeaders, serverUrl } from '@/lib/http';
+import { useServerImage } from '@/platform/server-images';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'testID'> {
   photo: NonNullable<Entry['photo']>;
@@ -11,8 +11,8 @@ interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'testID'> {
 
 export function SharedImage({ photo, size, ...imageProps }: Props): ReactElement {
   const path = size === 'thumb' ? photo.thumbUrl : photo.url;
-  // A browser fetches again whenever the source object changes.
-  const source = useMemo(() => ({ uri: serverUrl + path, headers: authHeaders() }), [path]);
+  // Not kept, since access to it can end at any time.
+  const source = useServerImage(path);
   const placeholder = useMemo(() => ({ thumbhash: photo.thumbhash }), [photo.thumbhash]);
   return (
     <Image

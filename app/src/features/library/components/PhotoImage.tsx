@@ -3,7 +3,7 @@
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
-import { authHeaders, serverUrl } from '@/lib/http';
+import { useServerImage } from '@/platform/server-images';
 
 import { currentLibrary } from '../open-library';
 import type { LibraryPhoto } from '../types';
@@ -35,11 +35,7 @@ export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): Rea
   const path = size === 'thumb' ? remote?.thumbUrl : remote?.url;
   const thumbhash = remote?.thumbhash;
   const staged = useStagedSource(id, !remote && photo.width > 0);
-  // A browser fetches again whenever the source object changes.
-  const stored = useMemo(
-    () => (path ? { uri: serverUrl + path, headers: authHeaders() } : undefined),
-    [path],
-  );
+  const stored = useServerImage(path, size);
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
   const fit = size === 'thumb' ? 'cover' : 'contain';
   return (
