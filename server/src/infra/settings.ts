@@ -1,5 +1,6 @@
 /** Settings are environment variables, checked once at start. An empty one counts as unset. */
 
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 
 import envPaths from 'env-paths';
@@ -19,14 +20,19 @@ const httpAddress = z.url({
   error: 'must be an http:// or https:// address',
 });
 
-const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const list = z.string().transform((text) =>
+  text
+    .replace(/\s*=\s*/g, '=')
+    .split(/[\s,;]+/)
+    .filter(Boolean),
+);
 
 const googleClient = z
   .string()
-  .regex(/^((web|ios|android)=)?[^=]+$/, 'takes entries such as web=ID,ios=ID,android=ID')
+  .regex(/^((web|ios|android)=)?[^=:]+$/i, 'takes entries such as web=ID,ios=ID,android=ID')
   .transform((entry) => {
     const [id = '', platform = 'web'] = entry.split('=').reverse();
-    return { platform, id };
+    return { platform: platform.toLowerCase(), id };
   });
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
@@ -43,7 +49,8 @@ const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z
     .string()
-    .transform((path) => resolve(path))
+    // Only a shell expands ~. A service file or a pair of quotes hands it over as it is.
+    .transform((path) => resolve(path.replace(/^~(?=$|[\\/])/, homedir)))
     .default(envPaths('family-memorial-photo', { suffix: '' }).data),
   DATABASE_URL: z
     .string()
@@ -70,7 +77,9 @@ const schema = z.object({
   GOOGLE_KEYS_URL: z
     .url('must be an address')
     .default('https://www.googleapis.com/oauth2/v3/certs'),
-  AI_BASE_URL: httpAddress.optional(),
+  AI_BASE_URL: httpAddress
+    .transform((url) => url.replace(/(\/chat\/completions)?\/*$/, ''))
+    .optional(),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
   AI_TIMEOUT_SECONDS: z.coerce
@@ -80,14 +89,18 @@ const schema = z.object({
     .default(90),
   TRUSTED_PROXIES: list.pipe(z.array(proxy)).default([]),
   LOG_LEVEL: z
-    .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'))
     .default('warn'),
 });
 
 export type Settings = z.infer<typeof schema>;
 
-/** Half of the S3 settings must not quietly put photos on the local disk. */
-function withWholeS3(settings: Settings): Settings {
+/** Half of a group must not quietly put photos on the local disk, or leave the stand-in to answer. */
+function withWholeGroups(settings: Settings): Settings {
+  if ((settings.AI_MODEL || settings.AI_API_KEY) && !settings.AI_BASE_URL)
+    throw new Error('AI_BASE_URL must be set with the other AI settings');
   const missing = S3_REQUIRED.filter((name) => !settings[name]);
   if (missing.length === 0 || missing.length === S3_REQUIRED.length) return settings;
   throw new Error(`${missing.join(', ')} must be set with the other S3 settings`);
@@ -96,10 +109,11 @@ function withWholeS3(settings: Settings): Settings {
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).map(([name, value]) => [
     name,
-    value?.trim() || undefined,
+    // Docker's --env-file and Windows' `set` keep the quotes.
+    value?.trim().replace(/^(["'])(.*)\1$/, '$2') || undefined,
   ]);
   const result = schema.safeParse(Object.fromEntries(given));
-  if (result.success) return withWholeS3(result.data);
+  if (result.success) return withWholeGroups(result.data);
   throw new Error(
     result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '),
   );

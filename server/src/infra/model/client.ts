@@ -38,7 +38,7 @@ export function connectModel({
   const standIn = AI_BASE_URL ? undefined : createStandIn();
   const send = standIn
     ? (call: RequestInit) => standIn.answer(String(call.body))
-    : (call: RequestInit) => fetch(`${AI_BASE_URL?.replace(/\/+$/, '')}/chat/completions`, call);
+    : (call: RequestInit) => fetch(`${AI_BASE_URL}/chat/completions`, call);
 
   async function ask({ instructions, prompt, jpeg }: Question): Promise<string> {
     const image = {
