@@ -127,8 +127,8 @@ test('a password reset signs another device out, which keeps its draft', async (
   await press(page, 'send-code');
   const letter = () =>
     readFile(join(server.dataDir, 'mail', `${account.user.id}.txt`), 'utf8').catch(() => '');
-  await expect.poll(letter).toMatch(/^\d{6}$/m);
-  await type(page, 'code-input', /^\d{6}$/m.exec(await letter())![0]);
+  await expect.poll(letter).toMatch(/^[\d ]{11}$/m);
+  await type(page, 'code-input', /^[\d ]{11}$/m.exec(await letter())![0]);
   await type(page, 'password-input', 'a brand new password');
   await press(page, 'set-password');
   await expect(page.getByTestId(`photo-tile-${photo.id}`)).toBeVisible();

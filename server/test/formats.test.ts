@@ -5,7 +5,24 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { openDatabase } from '../src/infra/database/open';
 import { PASSWORD, TestServer } from './harness';
+
+const dump = await readFile(new URL('format-1/database.sql', import.meta.url), 'utf8');
+
+it('brings the sample to the very schema that a new server has', async () => {
+  async function schemaAfter(sqlText) {
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'family-format-'));
+    onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+    new Sqlite(join(DATA_DIR, 'family.sqlite'))
+      .exec(`pragma foreign_keys = off; ${sqlText}`)
+      .close();
+    const { db } = await openDatabase({ DATA_DIR });
+    const schema = db.selectFrom('sqlite_master').select('sql').orderBy('name');
+    return schema.execute().finally(() => db.destroy());
+  }
+  expect(await schemaAfter(dump)).toEqual(await schemaAfter(''));
+});
 
 it('opens a kept sample of format 1 whole', async () => {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'family-format-'));
@@ -13,7 +30,6 @@ it('opens a kept sample of format 1 whole', async () => {
   await cp(new URL('format-1/media', import.meta.url), join(DATA_DIR, 'media'), {
     recursive: true,
   });
-  const dump = await readFile(new URL('format-1/database.sql', import.meta.url), 'utf8');
   new Sqlite(join(DATA_DIR, 'family.sqlite')).exec(`pragma foreign_keys = off; ${dump}`).close();
   const server = Object.assign(new TestServer(), { environment: { DATA_DIR } });
   await server.start();

@@ -134,6 +134,13 @@ export class TestServer {
     return this.client({ 'x-forwarded-for': address })('POST', path, body);
   }
 
+  /** A client with the cookie of a device that has signed in, at the address that `post` uses. */
+  async deviceOf(email: string) {
+    const { headers } = await this.post('/auth/login', { email, password: PASSWORD });
+    const [cookie] = headers.get('set-cookie')!.split(';');
+    return this.client({ cookie, 'x-forwarded-for': '192.0.2.1' });
+  }
+
   async signUp(email = `${randomUUID()}@example.com`) {
     const { status, body } = await this.post('/auth/signup', {
       email,

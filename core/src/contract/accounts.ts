@@ -45,7 +45,7 @@ export type AuthOptions = z.infer<typeof authOptions>;
 
 export const forgotPasswordBody = z.object({ email, language: z.enum(languages).optional() });
 
-/** `POST /auth/reset` answers like a sign-in. The code is the six digits from the mail. */
+/** `POST /auth/reset` answers like a sign-in. The code is the digits from the mail. */
 export const resetPasswordBody = z.object({
   email,
   code: z.string().max(64),

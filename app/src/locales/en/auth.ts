@@ -18,10 +18,10 @@ export const auth = {
   forgot: 'Forgot password?',
   resetLead: 'Choose a',
   resetAccent: 'new password.',
-  resetIntro: "We'll email you a six-digit code.",
+  resetIntro: "We'll email you a nine-digit code.",
   sendCode: 'Send the code',
   codeSent:
-    'If {{email}} has an account, a code is on its way. A new password signs your other devices out.',
+    'If {{email}} has an account, a code is on its way. Any code from the last hour works. A new password signs your other devices out.',
   code: 'Code from the email',
   newPassword: 'New password',
   setPassword: 'Save and sign in',

@@ -97,6 +97,31 @@ it('allows ten wrong passwords in 15 minutes, without locking the owner out', as
   expect((await signIn(email, PASSWORD, stranger)).status).toBe(200);
 });
 
+it("keeps a stranger at the owner's own address from locking out the owner's device", async () => {
+  const [{ email }, stranger] = [await server.signUp(), await server.signUp()];
+  const [ownersPhone, strangersPhone] = [
+    await server.deviceOf(email),
+    await server.deviceOf(stranger.email),
+  ];
+  const statusOf = async (phone, password = 'a wrong guess') =>
+    (await phone('POST', '/auth/login', { email, password })).status;
+
+  for (let count = 0; count < 10; count++) expect(await statusOf(strangersPhone)).toBe(401);
+  expect(await statusOf(strangersPhone)).toBe(429);
+  expect((await signIn(email)).status).toBe(429);
+  expect(await statusOf(ownersPhone, PASSWORD)).toBe(200);
+
+  for (let count = 0; count < 10; count++) expect(await statusOf(ownersPhone)).toBe(401);
+  expect(await statusOf(ownersPhone)).toBe(429);
+});
+
+it("counts an IPv6 subscriber's addresses as one", async () => {
+  const { email } = await server.signUp();
+  for (let host = 1; host <= 10; host++) await signIn(email, 'a wrong guess', `2001:db8::${host}`);
+  expect((await signIn(email, PASSWORD, '2001:db8::ffff')).status).toBe(429);
+  expect((await signIn(email, PASSWORD, '2001:db8:1::1')).status).toBe(200);
+});
+
 it('does not count right passwords', async () => {
   const { email } = await server.signUp();
   for (let count = 0; count < 12; count++) expect((await signIn(email)).status).toBe(200);

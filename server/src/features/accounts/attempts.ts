@@ -8,7 +8,7 @@ import { sha256 } from './sessions';
 export interface Allowance {
   /** Whose secret is being guessed, such as an email address. */
   subject: string;
-  /** What is guessed and from where. Naming the caller's address keeps strangers from using it up. */
+  /** What is guessed and from where. Naming the origin keeps strangers from using it up. */
   scope: string;
   tries?: number;
   windowMs?: number;
@@ -39,7 +39,7 @@ export async function requireAttempt(services: Services, allowance: Allowance): 
   throw new Refusal('too_many_attempts', 'Too many tries. Wait 15 minutes.');
 }
 
-/** For a right guess that must not excuse the wrong ones before it. */
+/** Takes back one attempt, and leaves those before it counted. */
 export async function refundAttempt(db: Db, { subject, scope }: Allowance): Promise<void> {
   await db
     .updateTable('attempts')

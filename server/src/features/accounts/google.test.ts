@@ -87,7 +87,7 @@ it('joins a password account only after its address was proved by mail', async (
 
   await server.post('/auth/forgot', { email });
   await vi.waitUntil(() => server.log.includes('a mail was written'), { timeout: 20_000 });
-  const code = /^\d{6}$/m.exec(await readFile((await server.files('mail'))[0], 'utf8'))![0];
+  const code = /^[\d ]{11}$/m.exec(await readFile((await server.files('mail'))[0], 'utf8'))![0];
   await server.post('/auth/reset', { email, code, password: PASSWORD });
   expect((await signIn({ email })).body).toMatchObject({ isNewUser: false, user: { id } });
   expect(await signIn({ email, sub: 'someone-else' })).toMatchObject(refusal(409, 'email_taken'));

@@ -4,6 +4,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { Refusal } from '../../infra/refusal';
 import type { Services } from '../../infra/services';
 import { forgetAttempts, requireAttempt } from './attempts';
+import type { Origin } from './origins';
 import { startSession } from './sessions';
 import { findUser, insertUser, updateUser } from './users';
 
@@ -50,10 +51,10 @@ export async function signUp(
 export async function signIn(
   services: Services,
   { email, password }: SignInBody,
-  address: string,
+  origin: Origin,
 ): Promise<SignedIn> {
   const { db, now } = services;
-  const allowance = { subject: email, scope: `password ${address}` };
+  const allowance = { subject: email, scope: `password ${origin.key}` };
   await requireAttempt(services, allowance);
   const found = await findUser(db, { email });
   if (!(await matches(found?.passwordHash, password)) || !found) throw wrongCredentials();

@@ -4,8 +4,8 @@ import * as contract from '@family/core/contract';
 
 import type { Api } from '../../http/api';
 import type { Services } from '../../infra/services';
-import { requireAttempt } from './attempts';
 import { googleSignIn } from './google';
+import { originOf, rememberDevice } from './origins';
 import { mailResetCode, resetPassword } from './password-reset';
 import { signIn, signUp } from './passwords';
 import { endSession, identifyCaller } from './sessions';
@@ -30,6 +30,15 @@ export function accountRoutes(api: Api, services: Services): void {
   const { db, settings } = services;
   const response = { 200: contract.signedIn };
 
+  async function admit(
+    reply: FastifyReply,
+    signingIn: Promise<contract.SignedIn>,
+  ): Promise<contract.SignedIn> {
+    const signedIn = await signingIn;
+    await rememberDevice(db, reply, signedIn.user.id);
+    return signedIn;
+  }
+
   api.get('/auth/options', { config, schema: { response: { 200: contract.authOptions } } }, () => ({
     googleClientIds: Object.fromEntries(
       // The first id of a platform is offered; later ones are only accepted.
@@ -40,27 +49,27 @@ export function accountRoutes(api: Api, services: Services): void {
   api.post(
     '/auth/signup',
     { config, schema: { body: contract.signUpBody, response } },
-    ({ body }) => signUp(services, body),
+    ({ body }, reply) => admit(reply, signUp(services, body)),
   );
 
   api.post(
     '/auth/login',
     { config, schema: { body: contract.signInBody, response } },
-    ({ body, ip }) => signIn(services, body, ip),
+    async (request, reply) =>
+      admit(reply, signIn(services, request.body, await originOf(db, request, request.body.email))),
   );
 
   const signInWithGoogle = googleSignIn(services);
   api.post(
     '/auth/google',
     { config, schema: { body: contract.googleSignInBody, response } },
-    ({ body }) => signInWithGoogle(body.idToken),
+    ({ body }, reply) => admit(reply, signInWithGoogle(body.idToken)),
   );
 
   api.post(
     '/auth/forgot',
     { config, schema: { body: contract.forgotPasswordBody } },
-    async ({ body, ip, log }, reply) => {
-      await requireAttempt(services, { subject: body.email, scope: `forgot ${ip}` });
+    async ({ body, log }, reply) => {
       mailResetCode(services, body.email, body.language ?? 'en').catch((err: unknown) =>
         log.error({ err }, 'A reset code could not be mailed.'),
       );
@@ -72,7 +81,11 @@ export function accountRoutes(api: Api, services: Services): void {
   api.post(
     '/auth/reset',
     { config, schema: { body: contract.resetPasswordBody, response } },
-    ({ body, ip }) => resetPassword(services, body, ip),
+    async (request, reply) =>
+      admit(
+        reply,
+        resetPassword(services, request.body, await originOf(db, request, request.body.email)),
+      ),
   );
 
   api.post('/auth/logout', async ({ caller }, reply) => {

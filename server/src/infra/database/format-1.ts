@@ -39,10 +39,16 @@ async function createAccountTables({ schema }: Db): Promise<void> {
   await schema.createTable('erasedTokens').addColumn('tokenHash', 'text', key).execute();
   await schema
     .createTable('resetCodes')
-    .addColumn('userId', 'text', (column) => ofUser(column).primaryKey())
+    .addColumn('userId', 'text', ofUser)
     .addColumn('codeHash', 'text', required)
     .addColumn('expiresAt', 'bigint', required)
-    .addColumn('triesLeft', 'integer', required)
+    .addPrimaryKeyConstraint('resetCodesKey', ['userId', 'codeHash'])
+    .execute();
+  await schema
+    .createTable('knownDevices')
+    .addColumn('userId', 'text', ofUser)
+    .addColumn('deviceHash', 'text', required)
+    .addPrimaryKeyConstraint('knownDevicesKey', ['userId', 'deviceHash'])
     .execute();
   await schema
     .createTable('attempts')

@@ -107,7 +107,9 @@ export interface Tables extends ReflectionTables {
   /** Tied to no one: they only let a phone learn that its account is gone. */
   erasedTokens: { tokenHash: string };
   exportTickets: { ticketHash: string; tokenHash: string; expiresAt: number };
-  resetCodes: { userId: string; codeHash: string; expiresAt: number; triesLeft: number };
+  resetCodes: { userId: string; codeHash: string; expiresAt: number };
+  /** Devices that have signed in, each of which has its own allowance of wrong guesses. */
+  knownDevices: { userId: string; deviceHash: string };
   attempts: { subjectHash: string; scope: string; count: number; resetsAt: number };
   photos: PhotoRow;
   deletedPhotos: { ownerId: string; id: string; version: number };
