@@ -45,15 +45,17 @@ h1, h2 { font-weight: normal; break-after: avoid; }
 h1 { font-size: 2.25rem; line-height: 1.3; margin: 1rem 0 0; }
 h2 { font-size: 1.6rem; margin: 3rem 0 1.5rem; border-bottom: 1px solid #ccc; }
 article { margin-bottom: 3rem; }
-figure { margin: 0; break-inside: avoid; break-after: avoid; }
+figure { margin: 0; break-inside: avoid; }
+figure + p { break-before: avoid; }
 img { display: block; width: 100%; height: auto; max-height: 80vh; object-fit: contain; object-position: left; }
 figcaption, small { color: #5c5953; font-size: 0.95rem; margin-top: 0.5rem; }
 p { margin: 0.5rem 0; white-space: pre-wrap; overflow-wrap: anywhere; orphans: 2; widows: 2; }
 @page { margin: 18mm; }
 @media print {
   body { max-width: none; padding: 0; font-size: 12pt; }
-  article { break-inside: avoid; }
-  img { max-height: 150mm; }
+  h2 { margin: 0 0 4mm; }
+  h1, article { margin: 0 0 7mm; break-inside: avoid; }
+  img { max-height: 92mm; }
 }`;
 
 const escaped = (text: string): string =>
