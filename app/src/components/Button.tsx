@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { color, radius, size, space } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { usePalette } from './surface';
@@ -80,7 +80,8 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radius.full,
+    // Not fully round, so that a label of several lines keeps its corners.
+    borderRadius: size.button / 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

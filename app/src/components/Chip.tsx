@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderRadius: radius.full,
+    borderRadius: radius.xl,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

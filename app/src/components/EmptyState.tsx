@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, size, space } from '@/lib/tokens';
 
@@ -36,7 +36,19 @@ export function EmptyState({ icon, title, body, children, testID }: Props): Reac
   );
 }
 
+/** The same as a page of its own, which scrolls when large text needs it to. */
+export function EmptyPage({ top, ...props }: Props & { top?: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+      {top}
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  // The foot is clear of a floating button.
+  page: { flexGrow: 1, paddingBottom: size.button },
   state: {
     flexGrow: 1,
     width: '100%',

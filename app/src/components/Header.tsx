@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/lib/tokens';
 
 import { IconButton } from './IconButton';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 
 interface Props {
@@ -17,17 +18,17 @@ interface Props {
 export function Header({ title, onBack, right }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.bar}>
+    <Pinned style={styles.bar}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} testID="back" />
       <View style={styles.title}>
         {!!title && (
-          <Text variant="heading" role="heading" centered numberOfLines={1}>
+          <Text variant="heading" role="heading" centered numberOfLines={2}>
             {title}
           </Text>
         )}
       </View>
       <View style={styles.right}>{right}</View>
-    </View>
+    </Pinned>
   );
 }
 

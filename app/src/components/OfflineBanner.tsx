@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useConnectivity } from '@/lib/connectivity';
 import { color, space } from '@/lib/tokens';
 
 import { Icon } from './Icon';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 
 /** A patchy connection drops for a moment many times an hour. */
@@ -32,7 +33,7 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
     <>
       <SafeAreaInsetsContext value={insetsAbove}>{children}</SafeAreaInsetsContext>
       {isShown && (
-        <View
+        <Pinned
           role="status"
           testID="offline-banner"
           style={[styles.strip, { paddingBottom: insets.bottom + space.xs }]}
@@ -41,7 +42,7 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
           <Text variant="caption" tone="secondary" style={styles.words}>
             {t('common.offlineBanner')}
           </Text>
-        </View>
+        </Pinned>
       )}
     </>
   );

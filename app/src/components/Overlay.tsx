@@ -4,6 +4,8 @@ import { Modal } from 'react-native';
 
 import { useReducedMotion } from '@/lib/reduced-motion';
 
+import { Unpinned } from './Pinned';
+
 interface Props {
   label: string;
   /** Escape, Android's Back, or the screen beneath going away, as by a browser's Back. */
@@ -24,7 +26,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      <Unpinned>{children}</Unpinned>
     </Modal>
   );
 }

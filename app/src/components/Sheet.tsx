@@ -5,9 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, radius, size, space } from '@/lib/tokens';
+import { useIsWide } from '@/lib/wide-screen';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Pinned } from './Pinned';
 import { Surface } from './surface';
 import { Text } from './Text';
 
@@ -32,6 +34,7 @@ export function Sheet({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   // A browser stacks modals in the order that they mount, so a closed one must not be mounted.
   if (!visible) return null;
   return (
@@ -39,11 +42,14 @@ export function Sheet({
       <Surface dark={false}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.scrim, { paddingTop: top + space.xl }]}
+          style={[styles.scrim, isWide && styles.centred, { paddingTop: top + space.xl }]}
         >
-          <View testID={testID} style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
-            <View style={styles.bar}>
-              <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+          <View
+            testID={testID}
+            style={[styles.sheet, isWide && styles.card, { paddingBottom: bottom + space.md }]}
+          >
+            <Pinned style={styles.bar}>
+              <Text variant="title" role="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton
@@ -52,11 +58,11 @@ export function Sheet({
                 onPress={onClose}
                 testID="close-sheet"
               />
-            </View>
+            </Pinned>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer && <View style={styles.content}>{footer}</View>}
+            {footer && <Pinned style={styles.content}>{footer}</Pinned>}
           </View>
           {/* After the sheet, or it would take the keyboard's first focus. */}
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -78,6 +84,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  centred: { justifyContent: 'center' },
+  card: { marginBottom: space.xl, borderRadius: radius.sheet },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { scriptOf, typeStyle, type TextVariant } from '@/lib/typography';
 
+import { useMostTextScale } from './Pinned';
 import { usePalette, type Tone } from './surface';
 
 interface Props extends TextProps {
@@ -22,14 +23,17 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const palette = usePalette();
+  const pinnedScale = useMostTextScale();
+  const mostScale = props.maxFontSizeMultiplier ?? pinnedScale;
   const words = Children.toArray(props.children).filter((child) => typeof child === 'string');
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={mostScale}
       style={[
         typeStyle(variant, scriptOf(words.join('')), {
           isAccent: accent,
-          mostScale: props.maxFontSizeMultiplier,
+          mostScale,
         }),
         { color: palette[tone] },
         centered && { textAlign: 'center' },

@@ -10,6 +10,7 @@ import { color, floatingShadow, radius, size, space } from '@/lib/tokens';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Pinned } from './Pinned';
 import { Surface } from './surface';
 import { Text } from './Text';
 
@@ -40,7 +41,7 @@ function NoticePill({ props, isVisible }: ToastConfigParams<Notice>): ReactEleme
   const { kind, title, detail, action } = props;
   return (
     <Surface dark>
-      <View role="alert" testID="notice" style={styles.pill}>
+      <Pinned role="alert" testID="notice" style={styles.pill}>
         <Icon name={kinds[kind].icon} size={18} color={kinds[kind].tint} />
         <View style={styles.words}>
           <Text variant="smallStrong">{title}</Text>
@@ -61,7 +62,7 @@ function NoticePill({ props, isVisible }: ToastConfigParams<Notice>): ReactEleme
             }}
           />
         )}
-      </View>
+      </Pinned>
     </Surface>
   );
 }

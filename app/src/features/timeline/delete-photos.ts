@@ -11,7 +11,8 @@ const storyOf = (photoId: string): string | null | undefined =>
 export async function deleteAfterAsking(photoIds: readonly string[]): Promise<boolean> {
   const count = photoIds.length;
   const seenStories = photoIds.map(storyOf);
-  const storyCount = seenStories.filter(Boolean).length;
+  const draftedIds = new Set(useLibrary.getState().drafts.map(({ photoId }) => photoId));
+  const storyCount = photoIds.filter((id) => storyOf(id) || draftedIds.has(id)).length;
   const body = [i18n.t('timeline.deleteBody', { count })];
   if (count > 1 && storyCount > 0)
     body.push(i18n.t('timeline.deleteStories', { count: storyCount }));

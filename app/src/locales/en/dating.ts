@@ -4,6 +4,8 @@ export const dating = {
   when: 'When was it taken?',
   whenMany_one: 'When was this photo taken?',
   whenMany_other: 'When were these {{count}} photos taken?',
+  replacesSet_one: 'This replaces a date that you set on {{count}} photo.',
+  replacesSet_other: 'This replaces the dates that you set on {{count}} photos.',
   type: 'Type it, or choose below',
   typeExample: 'June 1985 or 16/12/1971',
   unreadable: 'No date recognised yet. Try “1970”, “June 1985” or “16/12/1971”.',

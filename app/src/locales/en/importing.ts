@@ -69,7 +69,7 @@ export const importing = {
       'Your originals stay on this device. The app keeps smaller copies, so it is not a backup of them.',
     oldPrints: 'These are old prints',
     showUndated: 'Add dates',
-    setOneDate: 'Set one date',
+    setOneDate: 'Set one date for all',
   },
   failure: {
     source_gone: 'The file is no longer available. Pick it again.',

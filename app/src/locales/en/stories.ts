@@ -44,7 +44,7 @@ export const stories = {
     none: 'No earlier versions yet. Each time you change a story, the text before it is kept here.',
     restore: 'Restore',
   },
-  stranded: 'Written for a photo that was deleted',
+  stranded: 'Written for a photo that was deleted or never uploaded',
   remove: 'Remove',
   removeTitle: 'Remove this text?',
   removeBody: 'This is its only copy. Copy it first if you want to keep it.',

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { color, radius, size } from '@/lib/tokens';
+import { useTextScale } from '@/lib/text-scale';
+import { color, radius, size, space } from '@/lib/tokens';
 
 interface Props {
   /** Starts each choice's test id, as in `year-1965`. */
@@ -11,15 +12,20 @@ interface Props {
   label: string;
   values: number[];
   selected: number | undefined;
-  columns: number;
+  /** The widest label at the usual text size, which decides how many fit in a row. */
+  labelWidth: number;
   labelOf: (value: number) => string;
   onChoose: (value: number) => void;
 }
 
 const INSET = 2;
+const MOST_COLUMNS = 7;
 
 export function ChoiceGrid(props: Props): ReactElement {
-  const { name, label, values, selected, columns, labelOf, onChoose } = props;
+  const { name, label, values, selected, labelWidth, labelOf, onChoose } = props;
+  const room = Math.min(useWindowDimensions().width, size.form) - 2 * space.gutter;
+  const cellWidth = Math.max(size.touch, labelWidth * useTextScale() + space.md);
+  const columns = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(room / cellWidth)));
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {values.map((value) => (

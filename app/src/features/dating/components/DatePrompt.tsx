@@ -3,9 +3,10 @@
 import type { PartialDate } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { LibraryPhoto } from '@/features/library';
@@ -43,24 +44,26 @@ export function DatePrompt({ photo, previous, onDate, onSkip }: Props): ReactEle
   ];
 
   return (
-    <ScrollView contentContainerStyle={styles.prompt}>
-      <Text variant="title" role="heading">
-        {t('dating.when')}
-      </Text>
-      {offers.map(({ name, why, date }) => (
-        <Touchable
-          key={name + date.date}
-          onPress={() => onDate(date)}
-          style={styles.offer}
-          testID={`suggestion-${name}`}
-        >
-          <Text variant="strong">{format.date(date)}</Text>
-          <Text variant="small" tone="secondary">
-            {why}
-          </Text>
-        </Touchable>
-      ))}
-      <View style={styles.actions}>
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.prompt}>
+        <Text variant="title" role="heading">
+          {t('dating.when')}
+        </Text>
+        {offers.map(({ name, why, date }) => (
+          <Touchable
+            key={name + date.date}
+            onPress={() => onDate(date)}
+            style={styles.offer}
+            testID={`suggestion-${name}`}
+          >
+            <Text variant="strong">{format.date(date)}</Text>
+            <Text variant="small" tone="secondary">
+              {why}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+      <Pinned style={styles.actions}>
         <Button kind="secondary" label={t('dating.skip')} onPress={onSkip} testID="skip-photo" />
         <Button
           label={t('dating.choose')}
@@ -68,7 +71,7 @@ export function DatePrompt({ photo, previous, onDate, onSkip }: Props): ReactEle
           style={styles.choose}
           testID="choose-date"
         />
-      </View>
+      </Pinned>
       {isChoosing && (
         <DateSheet
           commits
@@ -78,12 +81,12 @@ export function DatePrompt({ photo, previous, onDate, onSkip }: Props): ReactEle
           onClose={() => setChoosing(false)}
         />
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, padding: space.gutter, gap: space.sm },
+  prompt: { padding: space.gutter, paddingBottom: 0, gap: space.sm },
   offer: {
     minHeight: size.button,
     paddingHorizontal: space.lg,
@@ -97,6 +100,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: color.field,
   },
-  actions: { marginTop: 'auto', paddingTop: space.sm, flexDirection: 'row', gap: space.sm },
-  choose: { flex: 1 },
+  actions: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    flexDirection: 'row',
+    gap: space.sm,
+  },
+  choose: { flex: 1, paddingHorizontal: space.md },
 });

@@ -18,6 +18,8 @@ import { DateSteps } from './DateSteps';
 
 interface Props {
   title: string;
+  /** Stands above the control. */
+  warning?: string;
   initial: PartialDate | null;
   /** Done keeps the date at once, so it refuses here what Save would refuse later. */
   commits?: boolean;
@@ -38,7 +40,7 @@ function isBanglaYear(value: PartialDate): boolean {
 const isOnCalendar = (value: PartialDate): boolean => dateProblem(value, value.date) === null;
 
 export function DateSheet(props: Props): ReactElement {
-  const { title, initial, commits, onDone, onClear, onClose } = props;
+  const { title, warning, initial, commits, onDone, onClear, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
@@ -89,6 +91,11 @@ export function DateSheet(props: Props): ReactElement {
 
   return (
     <Sheet visible title={title} onClose={onClose} footer={footer} testID="date-control">
+      {!!warning && (
+        <Text variant="small" tone="danger">
+          {warning}
+        </Text>
+      )}
       <TextField
         label={t('dating.type')}
         placeholder={t('dating.typeExample')}

@@ -25,6 +25,8 @@ type Step = (typeof steps)[number];
 
 /** The tallest step's height, so that the sheet does not jump under a finger. */
 const STEP_HEIGHT = 296;
+const WORD_WIDTH = 78;
+const DAY_WIDTH = 22;
 
 const range = (from: number, to: number, by = 1): number[] =>
   Array.from({ length: Math.floor((to - from) / by) + 1 }, (_, index) => from + index * by);
@@ -40,7 +42,7 @@ function YearStep({ value, onChange }: Props): ReactElement {
       <ChoiceGrid
         name="decade"
         label={t('dating.decades')}
-        columns={3}
+        labelWidth={WORD_WIDTH}
         values={range(limits.earliestYear, thisYear, 10).reverse()}
         selected={value ? value.year - (value.year % 10) : undefined}
         labelOf={(year) => t('dating.decade', { year: format.year(year) })}
@@ -53,7 +55,7 @@ function YearStep({ value, onChange }: Props): ReactElement {
       <ChoiceGrid
         name="year"
         label={t('dating.step.year')}
-        columns={3}
+        labelWidth={WORD_WIDTH}
         values={range(decade, Math.min(decade + 9, thisYear))}
         selected={value?.year}
         labelOf={format.year}
@@ -79,7 +81,7 @@ function MonthStep({ value, onChange }: Props & { value: DateParts }): ReactElem
       <ChoiceGrid
         name="month"
         label={t('dating.step.month')}
-        columns={3}
+        labelWidth={WORD_WIDTH}
         values={range(1, 12)}
         selected={month}
         labelOf={format.monthName}
@@ -119,7 +121,7 @@ function DayStep({ value, onChange }: Props & { value: DateParts }): ReactElemen
       <ChoiceGrid
         name="day"
         label={t('dating.step.day')}
-        columns={7}
+        labelWidth={DAY_WIDTH}
         values={range(1, daysInMonth(year, month))}
         selected={day}
         labelOf={format.count}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Pinned } from '@/components/Pinned';
 import { Surface } from '@/components/surface';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
@@ -19,13 +20,13 @@ export function UndoBar({ dating }: { dating: UndoableDating }): ReactElement | 
   if (!last) return null;
   return (
     <Surface dark>
-      <View style={styles.bar}>
+      <Pinned style={styles.bar}>
         <Text variant="small" role="status" aria-live="polite" style={styles.words}>
           {t('dating.dated', { count: last.earlier.length, date: format.date(last.date) })}
         </Text>
         <Button compact kind="quiet" label={t('dating.undo')} onPress={undo} testID="undo-dates" />
         <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={forget} />
-      </View>
+      </Pinned>
     </Surface>
   );
 }

@@ -5,14 +5,21 @@ import { useLibrary } from '@/features/library';
 
 import { saveDates } from '../save-dates';
 
+interface Dated {
+  photoId: string;
+  /** The date that a person set, if any. */
+  date: PartialDate | null;
+}
+
 interface Applied {
   date: PartialDate;
-  earlier: { photoId: string; date: PartialDate | null }[];
+  earlier: readonly Dated[];
 }
 
 export interface UndoableDating {
   last: Applied | null;
-  apply: (photoIds: readonly string[], date: PartialDate) => void;
+  /** `seen` are the dates that the person knew of. Any other is kept, and they are asked. */
+  apply: (seen: readonly Dated[], date: PartialDate) => void;
   undo: () => void;
   forget: () => void;
 }
@@ -21,17 +28,18 @@ function currentDate(photoId: string): PartialDate | null {
   return takenDate(useLibrary.getState().byId.get(photoId) ?? {});
 }
 
+export function datesOf(photoIds: readonly string[]): Dated[] {
+  return photoIds.map((photoId) => ({ photoId, date: currentDate(photoId) }));
+}
+
 /** Gives photos one date, and remembers what each had. */
 export function useUndoableDating(): UndoableDating {
   const [last, setLast] = useState<Applied | null>(null);
   return {
     last,
-    apply(photoIds, date) {
-      setLast({
-        date,
-        earlier: photoIds.map((photoId) => ({ photoId, date: currentDate(photoId) })),
-      });
-      void saveDates(photoIds.map((photoId) => ({ photoId, date })));
+    apply(seen, date) {
+      setLast({ date, earlier: seen });
+      void saveDates(seen.map(({ photoId, date: replaces }) => ({ photoId, date, replaces })));
     },
     undo() {
       if (!last) return;

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Pinned } from '@/components/Pinned';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { color, radius, space } from '@/lib/tokens';
+import { color, floatingShadow, radius, size, space } from '@/lib/tokens';
 import { openSettings, pickFolder } from '@/platform/picker';
 
 import { useAddPhotos } from '../hooks/useAddPhotos';
@@ -16,10 +17,9 @@ export function AddPhotosButton(): ReactElement {
   const { t } = useTranslation();
   const { shown, isBusy, addPhotos, addCollection, close } = useAddPhotos();
   return (
-    <View style={styles.row}>
+    <Pinned style={styles.row}>
       <View style={styles.backing}>
         <IconButton
-          outlined
           icon={pickFolder ? 'folder-open-outline' : 'albums-outline'}
           label={t(pickFolder ? 'importing.addFolder' : 'importing.addAlbum')}
           onPress={() => void addCollection()}
@@ -27,23 +27,35 @@ export function AddPhotosButton(): ReactElement {
         />
       </View>
       <Button
-        compact
         icon="add"
         label={t('importing.add')}
         busy={isBusy}
         onPress={() => void addPhotos()}
+        style={styles.add}
         testID="add-photos"
       />
-      <Sheet visible={shown === 'denied'} onClose={close} title={t('importing.denied.title')}>
+      <Sheet
+        visible={shown === 'denied'}
+        onClose={close}
+        title={t('importing.denied.title')}
+        footer={
+          <Button label={t('importing.denied.openSettings')} onPress={() => void openSettings()} />
+        }
+      >
         <Text tone="secondary">{t('importing.denied.body')}</Text>
-        <Button label={t('importing.denied.openSettings')} onPress={() => void openSettings()} />
       </Sheet>
       {shown && shown !== 'denied' && <AlbumBrowser reason={shown} onClose={close} />}
-    </View>
+    </Pinned>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  backing: { borderRadius: radius.full, backgroundColor: color.page },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  backing: {
+    padding: (size.button - size.touch) / 2,
+    borderRadius: radius.full,
+    backgroundColor: color.page,
+    boxShadow: floatingShadow,
+  },
+  add: { flexShrink: 1, paddingHorizontal: space.gutter, boxShadow: floatingShadow },
 });

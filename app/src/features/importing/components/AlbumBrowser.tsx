@@ -2,10 +2,12 @@
 
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
+import { Overlay } from '@/components/Overlay';
+import { Pinned } from '@/components/Pinned';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { color, space } from '@/lib/tokens';
@@ -47,15 +49,10 @@ export function AlbumBrowser({ reason, onClose }: Props): ReactElement {
 
   const title = album ? (album.title ?? t('importing.albums.all')) : t('importing.addAlbum');
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={back}
-    >
+    <Overlay label={title} onClose={back}>
       <Screen header={<Header title={title} onBack={back} />}>
         {reason !== 'chosen' && (
-          <View style={styles.notice}>
+          <Pinned style={styles.notice}>
             <Text variant="small">{t(`importing.albums.${reason}`)}</Text>
             {isLimited && (
               <Button
@@ -65,7 +62,7 @@ export function AlbumBrowser({ reason, onClose }: Props): ReactElement {
                 onPress={() => void allowMorePhotos().then(lookAgain, lookAgain)}
               />
             )}
-          </View>
+          </Pinned>
         )}
         {album ? (
           <AlbumGrid key={visit} albumId={album.id} onAdd={add} onRetry={lookAgain} />
@@ -73,7 +70,7 @@ export function AlbumBrowser({ reason, onClose }: Props): ReactElement {
           <AlbumList key={visit} onOpen={setAlbum} onRetry={lookAgain} />
         )}
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -2,14 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
+import { Tick } from '@/components/Tick';
 import { Touchable } from '@/components/Touchable';
-import { color, radius, size, space } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 import { listAlbumPhotos } from '@/platform/albums';
 import type { AlbumPhoto } from '@/platform/picking.types';
 
@@ -70,11 +71,15 @@ export function AlbumGrid({ albumId, onAdd, onRetry }: Props): ReactElement {
               style={styles.tile}
             >
               <Image source={assetId} recyclingKey={assetId} style={styles.picture} />
-              <View style={[styles.tick, chosen.has(assetId) && styles.ticked]}>
-                {chosen.has(assetId) && <Icon name="checkmark" size={16} tone="inverse" />}
-              </View>
+              <Tick isChosen={chosen.has(assetId)} />
               {mark && (
-                <Text variant="caption" tone="inverse" centered style={styles.mark}>
+                <Text
+                  variant="caption"
+                  tone="inverse"
+                  centered
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.mark}
+                >
                   {mark}
                 </Text>
               )}
@@ -82,7 +87,7 @@ export function AlbumGrid({ albumId, onAdd, onRetry }: Props): ReactElement {
           );
         }}
       />
-      <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+      <Pinned style={[styles.footer, { paddingBottom: bottom + space.md }]}>
         <Button
           kind="secondary"
           label={t(chosen.size > 0 ? 'importing.albums.selectNone' : 'importing.albums.selectAll')}
@@ -90,12 +95,16 @@ export function AlbumGrid({ albumId, onAdd, onRetry }: Props): ReactElement {
           style={styles.action}
         />
         <Button
-          label={t('importing.albums.addChosen', { count: chosen.size })}
+          label={
+            chosen.size > 0
+              ? t('importing.albums.addChosen', { count: chosen.size })
+              : t('importing.add')
+          }
           disabled={chosen.size === 0}
           onPress={() => onAdd([...chosen.values()])}
           style={styles.action}
         />
-      </View>
+      </Pinned>
     </>
   );
 }
@@ -103,20 +112,6 @@ export function AlbumGrid({ albumId, onAdd, onRetry }: Props): ReactElement {
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1, margin: 1 },
   picture: { flex: 1, backgroundColor: color.field },
-  tick: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    width: 24,
-    height: 24,
-    borderRadius: radius.full,
-    borderWidth: 2,
-    borderColor: color.onDark,
-    backgroundColor: color.outline,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  ticked: { backgroundColor: color.ink },
   mark: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: color.badge },
   footer: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTextScale } from '@/lib/text-scale';
 import { color, radius, space } from '@/lib/tokens';
 import { listAlbums } from '@/platform/albums';
 import type { PhoneAlbum } from '@/platform/picking.types';
@@ -19,16 +20,19 @@ interface Props {
   onRetry: () => void;
 }
 
+const MOST_SCALE_FOR_TWO = 1.5;
+
 export function AlbumList({ onOpen, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const columns = useTextScale() > MOST_SCALE_FOR_TWO ? 1 : 2;
   const { value: albums, hasFailed } = useLoaded(listAlbums);
   if (!albums?.length)
     return <AlbumsAbsent isLoaded={!!albums} hasFailed={hasFailed} onRetry={onRetry} />;
   return (
     <FlashList
       data={albums}
-      numColumns={2}
+      numColumns={columns}
       contentContainerStyle={{ padding: space.md, paddingBottom: bottom + space.md }}
       renderItem={({ item: album }) => (
         <Touchable style={styles.album} onPress={() => onOpen(album)}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { color } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 import { watchDrops } from '@/platform/picker';
 
 import { useImportStatus } from '../hooks/useImportStatus';
@@ -32,7 +32,9 @@ export function ImportProgress(): ReactElement {
 
   return (
     <>
-      {hasDisc && <ProgressDisc status={status} onPress={() => setSheetOpen(true)} />}
+      <View style={[styles.corner, hasDisc && styles.taken]}>
+        {hasDisc && <ProgressDisc status={status} onPress={() => setSheetOpen(true)} />}
+      </View>
       {isSheetOpen && (
         <ProgressSheet
           status={status}
@@ -50,5 +52,7 @@ export function ImportProgress(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  corner: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
+  taken: { minWidth: size.button + space.sm },
   drop: { backgroundColor: color.page, opacity: 0.94, pointerEvents: 'none' },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
+import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
 import { doubtDates, useLibrary } from '@/features/library';
 import { color, size, space } from '@/lib/tokens';
@@ -41,49 +42,48 @@ function Summary({ onSetOneDate, onShowUndated }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.strip} testID="import-summary">
-      <View style={styles.top}>
-        <View style={styles.words}>
-          <Text variant="smallStrong" role="status">
-            {line}
-          </Text>
-          {!knowsAboutOriginals && added.length > 0 && (
-            <Text variant="caption" tone="secondary">
-              {t('importing.summary.originals')}
+    <Pinned style={styles.strip} testID="import-summary">
+      <ScrollView>
+        <View style={styles.top}>
+          <View style={styles.words}>
+            <Text variant="smallStrong" role="status">
+              {line}
             </Text>
-          )}
+            {!knowsAboutOriginals && added.length > 0 && (
+              <Text variant="caption" tone="secondary">
+                {t('importing.summary.originals')}
+              </Text>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={dismiss}
+            testID="close-summary"
+          />
         </View>
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          onPress={dismiss}
-          testID="close-summary"
-        />
-      </View>
-      {(trustsAnyFile || undatedIds.length > 0) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.actions}
-        >
-          {trustsAnyFile && (
-            <Chip
-              label={t('importing.summary.oldPrints')}
-              onPress={() => void doubtDates(addedIds)}
-            />
-          )}
-          {undatedIds.length > 0 && (
-            <Chip label={t('importing.summary.showUndated')} onPress={onShowUndated} />
-          )}
-          {undatedIds.length > 1 && (
-            <Chip
-              label={t('importing.summary.setOneDate')}
-              onPress={() => onSetOneDate(undatedIds)}
-            />
-          )}
-        </ScrollView>
-      )}
-    </View>
+        {(trustsAnyFile || undatedIds.length > 0) && (
+          <View style={styles.actions}>
+            {trustsAnyFile && (
+              <Chip
+                label={t('importing.summary.oldPrints')}
+                onPress={() => void doubtDates(addedIds)}
+              />
+            )}
+            {undatedIds.length > 0 && (
+              <Chip label={t('importing.summary.showUndated')} onPress={onShowUndated} />
+            )}
+            {undatedIds.length > 1 && (
+              <Chip
+                label={t('importing.summary.setOneDate')}
+                onPress={() => onSetOneDate(undatedIds)}
+                testID="set-one-date"
+              />
+            )}
+          </View>
+        )}
+      </ScrollView>
+    </Pinned>
   );
 }
 
@@ -96,8 +96,14 @@ export function ImportSummary(props: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderTopWidth: size.hairline, borderTopColor: color.hairline },
+  strip: { maxHeight: '45%', borderTopWidth: size.hairline, borderTopColor: color.hairline },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
   words: { flex: 1, paddingVertical: space.md, gap: space.xs },
-  actions: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    gap: space.sm,
+  },
 });

@@ -56,9 +56,6 @@ export function ProgressDisc({ status, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   disc: {
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
     padding: space.xs,
     borderRadius: radius.full,
     backgroundColor: color.ink,

@@ -17,7 +17,7 @@ interface Props {
 export const Book = memo(function Book({ onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const photos = useLibrary((state) => state.photos);
-  const isOpen = useLibrary((state) => state.status === 'open');
+  const isOpen = useLibrary((state) => state.status === 'open' && state.hasSynced);
   const pages = useMemo(() => photos.filter(({ story }) => story !== null).reverse(), [photos]);
   const [newest] = photos;
 

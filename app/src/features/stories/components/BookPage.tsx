@@ -30,6 +30,11 @@ export const BookPage = memo(function BookPage({ photo, onOpen }: Props): ReactE
       <Text variant="title" accent role="heading">
         {photo.shown.source === 'added' ? t('stories.book.added', { date }) : date}
       </Text>
+      {photo.needsDate && photo.shown.source !== 'added' && (
+        <Text variant="caption" tone="secondary">
+          {t(`dating.origin.${photo.shown.source}`)}
+        </Text>
+      )}
       <Text selectable style={storyType}>
         {photo.story}
       </Text>

@@ -56,8 +56,9 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: space.xl,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.md,
+    columnGap: space.md,
   },
 });

@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { color, size, space } from '@/lib/tokens';
+import { useIsWide } from '@/lib/wide-screen';
 
 import type { StorySession } from '../editing/story-session';
 import { storyType } from './story-type';
 
-const LINES_AT_LEAST = 6;
-const LINES_AT_MOST = 8;
+/** A longer story scrolls inside the field, which keeps the caret above the keyboard. */
+const heightsUnderPhoto = { minHeight: 186, maxHeight: 248 };
+const SHARE_BESIDE_PHOTO = 0.42;
 
 /**
  * Uncontrolled and without `maxLength`: writing into a field breaks the word that a Bangla keyboard
@@ -18,6 +20,8 @@ export function StoryField({ session }: { session: StorySession }): ReactElement
   const { t } = useTranslation();
   const [initialText] = useState(session.text);
   const [isFocused, setFocused] = useState(false);
+  const { height } = useWindowDimensions();
+  const heights = useIsWide() ? { height: height * SHARE_BESIDE_PHOTO } : heightsUnderPhoto;
   return (
     <TextInput
       testID="story-input"
@@ -29,7 +33,7 @@ export function StoryField({ session }: { session: StorySession }): ReactElement
       onChangeText={session.type}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      style={[styles.field, isFocused && styles.focused]}
+      style={[styles.field, heights, isFocused && styles.focused]}
     />
   );
 }
@@ -37,9 +41,6 @@ export function StoryField({ session }: { session: StorySession }): ReactElement
 const styles = StyleSheet.create({
   field: {
     ...storyType,
-    // A longer story scrolls inside the field, which keeps the caret above the keyboard.
-    minHeight: storyType.lineHeight * LINES_AT_LEAST,
-    maxHeight: storyType.lineHeight * LINES_AT_MOST,
     paddingHorizontal: 0,
     paddingVertical: space.xs,
     textAlignVertical: 'top',

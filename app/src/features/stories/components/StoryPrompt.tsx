@@ -13,7 +13,7 @@ export function StoryPrompt(): ReactElement {
   const [turn, setTurn] = useState(0);
   return (
     <View style={styles.row}>
-      <Text variant="heading" accent aria-live="polite" testID="story-prompt" style={styles.words}>
+      <Text variant="title" accent aria-live="polite" testID="story-prompt" style={styles.words}>
         {t(`stories.prompts.${prompts[turn] ?? 'who'}`)}
       </Text>
       <IconButton

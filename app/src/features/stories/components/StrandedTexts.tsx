@@ -9,7 +9,7 @@ import { size, space } from '@/lib/tokens';
 import { RemoveDraftButton } from './RemoveDraftButton';
 import { TextCard } from './TextCard';
 
-/** What was written for photos that have since been deleted elsewhere, or for one of them. */
+/** What was written for photos that were deleted elsewhere or never uploaded, or for one of them. */
 export function StrandedTexts({ photoId }: { photoId?: string }): ReactElement | null {
   const { t } = useTranslation();
   const drafts = useLibrary(

@@ -1,16 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
+import { Loading } from '@/components/Loading';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { LibraryPhoto } from '@/features/library';
 import { useErrorText } from '@/lib/error-text';
 import { useFormat } from '@/lib/format';
-import { color } from '@/lib/tokens';
 
 import { fetchVersions } from '../api/stories-api';
 import { TextCard } from './TextCard';
@@ -36,9 +35,7 @@ export function VersionsSheet({ photo, onRestore, onClose }: Props): ReactElemen
 
   return (
     <Sheet visible title={t('stories.versions.open')} onClose={onClose}>
-      {versions.isPending && (
-        <ActivityIndicator color={color.ink} aria-label={t('common.loading')} />
-      )}
+      {versions.isPending && <Loading />}
       {versions.isError && (
         <>
           <ErrorText>{errorText(versions.error)}</ErrorText>

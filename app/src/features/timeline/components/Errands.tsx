@@ -10,21 +10,28 @@ import { useErrorText } from '@/lib/error-text';
 import { space } from '@/lib/tokens';
 
 import { needsAttention } from '../attention';
+import { useDraftedIds } from '../hooks/useDraftedIds';
 
 /** What in the library waits for a person, above the grid. */
-export function Errands(): ReactElement | null {
+export function Errands({ onShowStories }: { onShowStories: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const navigation = useNavigation();
   const photos = useLibrary((state) => state.photos);
   const refreshFailure = useLibrary((state) => state.refreshFailure);
   const isOnline = useConnectivity((state) => state.online);
+  const draftedIds = [...useDraftedIds()];
+  const shownDraftIds = draftedIds.filter((id) => useLibrary.getState().byId.has(id));
+  const strandedCount = draftedIds.length - shownDraftIds.length;
   const undatedCount = photos.filter(({ needsDate }) => needsDate).length;
-  const disputed = photos.filter(needsAttention);
-  const [firstDisputed] = disputed;
-  const failure = isOnline && refreshFailure;
-  if (undatedCount === 0 && !firstDisputed && !failure) return null;
+  const disputedIds = photos.filter(needsAttention).map(({ id }) => id);
+  // An empty grid gives the failure in full.
+  const failure = isOnline && photos.length > 0 && refreshFailure;
+  if (undatedCount + disputedIds.length + draftedIds.length === 0 && !failure) return null;
 
+  const openFirst = ([photoId]: string[]) => {
+    if (photoId) navigation.navigate('Photo', { photoId });
+  };
   return (
     <View style={styles.errands}>
       {undatedCount > 0 && (
@@ -35,12 +42,28 @@ export function Errands(): ReactElement | null {
           testID="needs-date"
         />
       )}
-      {firstDisputed && (
+      {shownDraftIds.length > 0 && (
+        <Chip
+          icon="create-outline"
+          label={t('timeline.drafts', { total: shownDraftIds.length })}
+          onPress={() => openFirst(shownDraftIds)}
+          testID="open-draft"
+        />
+      )}
+      {disputedIds.length > 0 && (
         <Chip
           icon="git-compare-outline"
-          label={t('timeline.needAttention', { count: disputed.length })}
-          onPress={() => navigation.navigate('Photo', { photoId: firstDisputed.id })}
+          label={t('timeline.needAttention', { count: disputedIds.length })}
+          onPress={() => openFirst(disputedIds)}
           testID="needs-attention"
+        />
+      )}
+      {strandedCount > 0 && (
+        <Chip
+          icon="document-text-outline"
+          label={t('timeline.stranded', { total: strandedCount })}
+          onPress={onShowStories}
+          testID="show-stranded"
         />
       )}
       {failure && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { LibraryPhoto } from '@/features/library';
@@ -24,7 +25,7 @@ export function MonthHeader({ section, selection, isPinned }: Props): ReactEleme
   const label = useFormat().date(section.date);
   const isSelected = section.photos.every(({ id }) => selection.ids.has(id));
   return (
-    <View style={styles.header}>
+    <Pinned style={styles.header}>
       <View style={styles.words} testID={isPinned ? 'pinned-month' : 'month-header'}>
         <Text variant="heading" role="heading">
           {label}
@@ -47,7 +48,7 @@ export function MonthHeader({ section, selection, isPinned }: Props): ReactEleme
           tone={selection.isActive ? 'primary' : 'secondary'}
         />
       </Touchable>
-    </View>
+    </Pinned>
   );
 }
 

@@ -16,6 +16,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { refreshLibrary, type LibraryPhoto } from '@/features/library';
 
 import { columnsFor, gridOf, type GridRow } from '../grid-rows';
+import { useDraftedIds } from '../hooks/useDraftedIds';
 import { useGridScroll } from '../hooks/useGridScroll';
 import type { Selection } from '../hooks/useSelection';
 import { MonthHeader } from './MonthHeader';
@@ -50,6 +51,7 @@ export function PhotoGrid(props: Props): ReactElement {
   const columns = columnsFor(width);
   const grid = useMemo(() => gridOf(sections, columns), [sections, columns]);
   const { list, scrubber, onScroll, onScrub, showRow } = useGridScroll(grid, columns);
+  const draftedIds = useDraftedIds();
   const [isPulled, setPulled] = useState(false);
 
   useImperativeHandle(ref, () => ({
@@ -79,6 +81,7 @@ export function PhotoGrid(props: Props): ReactElement {
               <Tile
                 key={column}
                 photo={photo}
+                hasDraft={draftedIds.has(photo.id)}
                 isSelected={selection.isActive ? selection.ids.has(photo.id) : undefined}
                 onPress={press}
                 onLongPress={selection.reach}
@@ -88,7 +91,7 @@ export function PhotoGrid(props: Props): ReactElement {
         </View>
       );
     },
-    [top, selection, width, columns, press],
+    [top, selection, width, columns, press, draftedIds],
   );
 
   return (

@@ -24,6 +24,7 @@ export function PhotoQuestions({ photo, onDelete }: Props): ReactElement | null 
           label={t('common.retry')}
           onPress={() => void updateUploads([{ photoId: photo.id, parked: undefined }])}
         />
+        <Button compact kind="secondary" label={t('common.delete')} onPress={onDelete} />
       </Question>
     );
   }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
 import type { LibraryPhoto } from '@/features/library';
 import { color, size, space } from '@/lib/tokens';
@@ -21,7 +22,7 @@ interface HeaderProps {
 export function SelectionHeader({ selection, photos }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.header}>
+    <Pinned style={styles.header}>
       <IconButton
         icon="close"
         label={t('timeline.stopSelecting')}
@@ -39,7 +40,7 @@ export function SelectionHeader({ selection, photos }: HeaderProps): ReactElemen
         onPress={() => selection.toggle(photos)}
         testID="select-all"
       />
-    </View>
+    </Pinned>
   );
 }
 
@@ -57,21 +58,19 @@ export function SelectionActions({ selection, onSetDate }: ActionsProps): ReactE
   }
 
   return (
-    <View style={styles.footer}>
+    <Pinned style={styles.footer}>
       <Text variant="caption" tone="secondary" centered>
         {t('timeline.selectHint')}
       </Text>
       <View style={styles.actions}>
         <Button
           kind="secondary"
-          icon="trash-outline"
           label={t('common.delete')}
           disabled={isEmpty}
           onPress={() => void deleteSelected()}
           testID="delete-selected"
         />
         <Button
-          icon="calendar-outline"
           label={t('dating.setDate')}
           disabled={isEmpty}
           onPress={() => onSetDate([...selection.ids])}
@@ -79,7 +78,7 @@ export function SelectionActions({ selection, onSetDate }: ActionsProps): ReactE
           testID="set-date"
         />
       </View>
-    </View>
+    </Pinned>
   );
 }
 

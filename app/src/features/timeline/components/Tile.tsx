@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
+import { Tick } from '@/components/Tick';
 import { Touchable } from '@/components/Touchable';
 import { PhotoImage, type LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
@@ -12,6 +13,7 @@ import { needsAttention } from '../attention';
 
 interface Props {
   photo: LibraryPhoto;
+  hasDraft: boolean;
   /** Undefined unless photos are being selected. */
   isSelected: boolean | undefined;
   onPress: (photo: LibraryPhoto) => void;
@@ -34,13 +36,14 @@ const uploadIcons = {
 } as const;
 
 export const Tile = memo(function Tile(props: Props): ReactElement {
-  const { photo, isSelected, onPress, onLongPress } = props;
+  const { photo, hasDraft, isSelected, onPress, onLongPress } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { uploadState } = photo;
 
   const marks: Mark[] = [];
-  if (photo.story) marks.push({ icon: 'book-outline', label: t('timeline.hasStory') });
+  if (hasDraft) marks.push({ icon: 'create-outline', label: t('timeline.hasDraft') });
+  else if (photo.story) marks.push({ icon: 'book-outline', label: t('timeline.hasStory') });
   if (photo.needsDate) marks.push({ icon: 'calendar-outline', label: t('dating.needsDate') });
   if (needsAttention(photo))
     marks.push({ icon: 'git-compare-outline', label: t('timeline.attention'), isUrgent: true });
@@ -71,19 +74,16 @@ export const Tile = memo(function Tile(props: Props): ReactElement {
           ))}
         </View>
       )}
-      {isSelected !== undefined && (
-        <View style={[styles.mark, styles.check, isSelected && styles.checked]}>
-          {isSelected && <Icon name="checkmark" size={15} color={color.onDark} />}
-        </View>
-      )}
+      {isSelected !== undefined && <Tick isChosen={isSelected} />}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, backgroundColor: color.field },
+  // The keyboard's focus ring is drawn inside the tile, over its picture.
+  tile: { flex: 1, zIndex: 0, outlineOffset: -4, backgroundColor: color.field },
   // A browser would otherwise answer a long press with its "save image" menu.
-  image: { flex: 1, pointerEvents: 'none' },
+  image: { flex: 1, zIndex: -1, pointerEvents: 'none' },
   inset: { margin: space.md, borderRadius: radius.sm },
   marks: { position: 'absolute', left: 5, bottom: 5, flexDirection: 'row', gap: space.xs },
   mark: {
@@ -95,13 +95,4 @@ const styles = StyleSheet.create({
     backgroundColor: color.badge,
   },
   urgent: { backgroundColor: color.danger },
-  check: {
-    position: 'absolute',
-    top: 5,
-    right: 5,
-    borderWidth: 1.5,
-    borderColor: color.onDark,
-    backgroundColor: color.outline,
-  },
-  checked: { backgroundColor: color.ink },
 });

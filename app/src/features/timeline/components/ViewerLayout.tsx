@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Surface } from '@/components/surface';
-import { color, radius, size } from '@/lib/tokens';
+import { color, radius, size, space } from '@/lib/tokens';
+import { useIsWide } from '@/lib/wide-screen';
 
 interface Props {
   picture: ReactNode;
@@ -14,9 +15,9 @@ interface Props {
 
 /** A picture on black with a white panel: below it on a phone, beside it on a wide screen. */
 export function ViewerLayout({ picture, pictureShare, children }: Props): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const isWide = width > height && width > size.reading;
+  const isWide = useIsWide();
   return (
     <View style={[styles.layout, isWide && styles.wide]}>
       <View style={{ flex: isWide ? 1 : pictureShare }}>{picture}</View>
@@ -25,7 +26,9 @@ export function ViewerLayout({ picture, pictureShare, children }: Props): ReactE
           style={[
             styles.panel,
             { paddingBottom: bottom },
-            isWide ? { width: Math.min(size.form, width / 2) } : { flex: 1 - pictureShare },
+            isWide
+              ? [styles.beside, { width: Math.min(size.form, width / 2) }]
+              : { flex: 1 - pictureShare },
             pictureShare === 1 && styles.hidden,
           ]}
         >
@@ -45,5 +48,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  beside: { marginLeft: space.lg, borderTopRightRadius: 0 },
   hidden: { display: 'none' },
 });

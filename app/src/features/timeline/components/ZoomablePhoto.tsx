@@ -5,8 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
+import { Icon } from '@/components/Icon';
+import { Pinned } from '@/components/Pinned';
+import { Text } from '@/components/Text';
 import { PhotoImage, type LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
+import { space } from '@/lib/tokens';
 
 interface Props {
   photo: LibraryPhoto;
@@ -29,6 +33,14 @@ export function ZoomablePhoto({ photo, onTap, onSwipe }: Props): ReactElement {
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      {photo.width === 0 && (
+        <Pinned style={styles.absent}>
+          <Icon name="image-outline" size={32} tone="secondary" />
+          <Text variant="small" tone="secondary" centered numberOfLines={2}>
+            {photo.fileName}
+          </Text>
+        </Pinned>
+      )}
       <ResumableZoom
         ref={zoom}
         extendGestures
@@ -64,5 +76,13 @@ export function ZoomablePhoto({ photo, onTap, onSwipe }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
+  // Until a picked file has been shrunk, or if it cannot be, there is only its name to show.
+  absent: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+    gap: space.sm,
+  },
   picture: { pointerEvents: 'none' },
 });

@@ -3,22 +3,24 @@
 import type { PartialDate } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyPage } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { Loading } from '@/components/Loading';
 import { Screen } from '@/components/Screen';
 import { DatePrompt, UndoBar, useUndoableDating } from '@/features/dating';
 import { useLibrary, type LibraryPhoto } from '@/features/library';
 import type { ScreenProps } from '@/lib/routes';
 
-import { Loading } from '../components/NoPhotos';
 import { ViewerLayout } from '../components/ViewerLayout';
 import { ZoomablePhoto } from '../components/ZoomablePhoto';
 
-const PICTURE_SHARE = 0.56;
+/** The question, two suggestions and the buttons need this much, and the picture has the rest. */
+const PROMPT_HEIGHT = 360;
+const LEAST_PICTURE_SHARE = 0.4;
 
 function undatedFrom(photos: readonly LibraryPhoto[], firstId: string): string[] {
   const ids = photos.filter(({ needsDate }) => needsDate).map(({ id }) => id);
@@ -29,11 +31,12 @@ function undatedFrom(photos: readonly LibraryPhoto[], firstId: string): string[]
 function Run({ firstId, onLeave }: { firstId: string; onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const photos = useLibrary((state) => state.photos);
   const dating = useUndoableDating();
   const [queue] = useState(() => undatedFrom(photos, firstId));
   const [reached, setReached] = useState(0);
-  const [previous, setPrevious] = useState<PartialDate | null>(null);
+  const [given, setGiven] = useState<PartialDate[]>([]);
 
   const { byId } = useLibrary.getState();
   const stillNeedsDate = (id: string): boolean => byId.get(id)?.needsDate === true;
@@ -43,6 +46,7 @@ function Run({ firstId, onLeave }: { firstId: string; onLeave: () => void }): Re
 
   function undo(): void {
     setReached(queue.indexOf(dating.last?.earlier[0]?.photoId ?? firstId));
+    setGiven(given.slice(0, -1));
     dating.undo();
   }
 
@@ -51,13 +55,13 @@ function Run({ firstId, onLeave }: { firstId: string; onLeave: () => void }): Re
     return (
       <View style={[styles.fill, { paddingBottom: bottom }]}>
         <Header onBack={onLeave} />
-        <EmptyState
+        <EmptyPage
           icon="checkmark"
           title={t(skippedCount > 0 ? 'dating.runOver' : 'dating.allDated')}
           body={skippedCount > 0 ? t('dating.runSkipped', { count: skippedCount }) : undefined}
         >
           <Button label={t('dating.finish')} onPress={onLeave} testID="finish-run" />
-        </EmptyState>
+        </EmptyPage>
         {undoBar}
       </View>
     );
@@ -70,17 +74,17 @@ function Run({ firstId, onLeave }: { firstId: string; onLeave: () => void }): Re
       />
       {undoBar}
       <ViewerLayout
-        pictureShare={PICTURE_SHARE}
+        pictureShare={Math.max(LEAST_PICTURE_SHARE, 1 - PROMPT_HEIGHT / height)}
         picture={<ZoomablePhoto key={photo.id} photo={photo} />}
       >
         <DatePrompt
           key={photo.id}
           photo={photo}
-          previous={previous}
+          previous={given.at(-1) ?? null}
           onSkip={() => setReached(position + 1)}
           onDate={(date) => {
-            dating.apply([photo.id], date);
-            setPrevious(date);
+            dating.apply([{ photoId: photo.id, date: null }], date);
+            setGiven([...given, date]);
             setReached(position + 1);
           }}
         />

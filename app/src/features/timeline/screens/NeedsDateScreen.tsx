@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyPage } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
+import { Loading } from '@/components/Loading';
+import { Pinned } from '@/components/Pinned';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { BulkDating } from '@/features/dating';
@@ -15,7 +17,6 @@ import { useLibrary } from '@/features/library';
 import type { ScreenProps } from '@/lib/routes';
 import { size, space } from '@/lib/tokens';
 
-import { Loading } from '../components/NoPhotos';
 import { PhotoGrid } from '../components/PhotoGrid';
 import { SelectionActions, SelectionHeader } from '../components/SelectionBars';
 import { useSelection } from '../hooks/useSelection';
@@ -65,7 +66,7 @@ export function NeedsDateScreen({ navigation }: ScreenProps<'NeedsDate'>): React
       ) : isOpening ? (
         <Loading />
       ) : (
-        <EmptyState icon="checkmark" title={t('dating.allDated')} body={t('dating.allDatedHint')} />
+        <EmptyPage icon="checkmark" title={t('dating.allDated')} body={t('dating.allDatedHint')} />
       )}
       <View style={{ paddingBottom: bottom }}>
         <BulkDating
@@ -75,13 +76,13 @@ export function NeedsDateScreen({ navigation }: ScreenProps<'NeedsDate'>): React
         />
         {selection.isActive && <SelectionActions selection={selection} onSetDate={setDatingIds} />}
         {!selection.isActive && first && (
-          <View style={styles.footer}>
+          <Pinned style={styles.footer}>
             <Button
               label={t('dating.oneByOne')}
               onPress={() => runFrom(first.id)}
               testID="start-run"
             />
-          </View>
+          </Pinned>
         )}
       </View>
     </Screen>

@@ -1,16 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyPage } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { Loading } from '@/components/Loading';
 import { Screen } from '@/components/Screen';
 import { useLibrary, usePhoto } from '@/features/library';
 import { StrandedTexts } from '@/features/stories';
 import { useErrorText } from '@/lib/error-text';
 import type { ScreenProps } from '@/lib/routes';
 
-import { Loading } from '../components/NoPhotos';
 import { PhotoDetail } from '../components/PhotoDetail';
 import { useNeighbours } from '../hooks/useNeighbours';
 
@@ -52,10 +51,11 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
             <Loading />
           ) : (
             !isLeaving && (
-              <ScrollView contentContainerStyle={styles.gone}>
-                <EmptyState icon="image-outline" title={errorText('not_found')} />
-                <StrandedTexts photoId={photoId} />
-              </ScrollView>
+              <EmptyPage
+                icon="image-outline"
+                title={errorText('not_found')}
+                top={<StrandedTexts photoId={photoId} />}
+              />
             )
           )}
         </>
@@ -63,5 +63,3 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ gone: { flexGrow: 1 } });

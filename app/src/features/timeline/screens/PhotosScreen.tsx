@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { Covered } from '@/components/Covered';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { BulkDating } from '@/features/dating';
 import { AddPhotosButton, ImportProgress, ImportSummary } from '@/features/importing';
 import { refreshLibrary, useLibrary } from '@/features/library';
-import { StoriesView, StrandedTexts } from '@/features/stories';
-import { space } from '@/lib/tokens';
+import { StoriesView } from '@/features/stories';
+import { color, space } from '@/lib/tokens';
 
 import { Errands } from '../components/Errands';
 import { NoPhotos } from '../components/NoPhotos';
@@ -19,20 +20,13 @@ import { SelectionActions, SelectionHeader } from '../components/SelectionBars';
 import { YearsSheet } from '../components/YearsSheet';
 import { useSelection } from '../hooks/useSelection';
 
-const errands = (
-  <>
-    <StrandedTexts />
-    <Errands />
-  </>
-);
-const footSpaces = { addButton: 96, importSummary: 260 };
+const CLEAR_OF_ADD_BUTTON = 96;
 
 export function PhotosScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const photos = useLibrary((state) => state.photos);
   const sections = useLibrary((state) => state.sections);
-  const hasImportSummary = useLibrary((state) => state.receipts.length > 0);
   const selection = useSelection(photos);
   const grid = useRef<PhotoGridHandle>(null);
   const [view, setView] = useState<LibraryView>('photos');
@@ -42,7 +36,7 @@ export function PhotosScreen(): ReactElement {
     (photoId: string) => navigation.navigate('Photo', { photoId }),
     [navigation],
   );
-  const canAdd = view === 'photos' && !selection.isActive;
+  const errands = useMemo(() => <Errands onShowStories={() => setView('stories')} />, []);
 
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} photos={photos} />
@@ -79,26 +73,30 @@ export function PhotosScreen(): ReactElement {
   return (
     <Screen header={header} testID="photos-screen">
       <View style={styles.fill}>
-        {view === 'stories' ? (
-          <StoriesView onOpenPhoto={open} />
-        ) : sections.length > 0 ? (
-          <PhotoGrid
-            ref={grid}
-            sections={sections}
-            selection={selection}
-            onOpen={open}
-            top={errands}
-            footSpace={footSpaces[hasImportSummary ? 'importSummary' : 'addButton']}
-          />
-        ) : (
-          <NoPhotos />
-        )}
-        <View style={[styles.floating, !canAdd && styles.hidden]}>
-          <View style={styles.add}>
+        <Covered when={view === 'stories'}>
+          {sections.length > 0 ? (
+            <PhotoGrid
+              ref={grid}
+              sections={sections}
+              selection={selection}
+              onOpen={open}
+              top={errands}
+              footSpace={CLEAR_OF_ADD_BUTTON}
+            />
+          ) : (
+            <NoPhotos top={errands} />
+          )}
+          <View style={[styles.floating, selection.isActive && styles.hidden]}>
+            <View style={styles.spacer} />
             <AddPhotosButton />
+            <ImportProgress />
           </View>
-          <ImportProgress />
-        </View>
+        </Covered>
+        {view === 'stories' && (
+          <View style={[StyleSheet.absoluteFill, styles.stories]}>
+            <StoriesView onOpenPhoto={open} />
+          </View>
+        )}
       </View>
       {!selection.isActive && view === 'photos' && (
         <ImportSummary
@@ -131,8 +129,12 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
+    padding: space.md,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  add: { position: 'absolute', bottom: space.lg, alignSelf: 'center' },
+  spacer: { flex: 1, pointerEvents: 'none' },
+  stories: { backgroundColor: color.page },
   hidden: { display: 'none' },
 });
