@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import * as contract from '@family/core/contract';
+import type { FastifyReply } from 'fastify';
 
 import type { Api } from '../../http/api';
 import type { Services } from '../../infra/services';
