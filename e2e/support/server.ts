@@ -31,13 +31,16 @@ function printedAddress(child: ChildProcess): Promise<string> {
 }
 
 /** The built server, as its own process, on a free loopback port and an empty data folder. */
-export async function startServer(settings: Settings = {}): Promise<TestServer> {
+export async function startServer(
+  settings: Settings = {},
+  command = 'dist/cli.js',
+): Promise<TestServer> {
   const dataDir = await mkdtemp(join(tmpdir(), 'family-photo-'));
   let child: ChildProcess;
 
   function launch(port: string): Promise<string> {
     // The caller's environment is left out: it may name a real database, bucket or mail server.
-    child = spawn(process.execPath, ['dist/cli.js', 'serve'], {
+    child = spawn(process.execPath, [command, 'serve'], {
       env: { HOST: '127.0.0.1', PORT: port, DATA_DIR: dataDir, ...settings },
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { connect, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -27,7 +27,11 @@ async function halfUpload(url, token) {
     'content-length': body.length,
     expect: '100-continue',
   };
-  const call = request(`${url}/photos`, { method: 'POST', headers, agent: false });
+  const call = request(`${url}/photos`, {
+    method: 'POST',
+    headers,
+    agent: new Agent({ keepAlive: true }),
+  });
   const status = once(call, 'response').then(([answer]) => answer.resume().statusCode);
   await once(call, 'continue');
   const half = body.length >> 1;
@@ -68,8 +72,14 @@ it('loses nothing acknowledged through 20 kills, and clears half-finished upload
   expect(await anHourLater.files('media')).toHaveLength(photos.length * 2);
 }, 400_000);
 
-it('finishes an upload that is in flight at SIGTERM', async () => {
+it('finishes an upload that is in flight at SIGTERM, and waits for no idle connection', async () => {
   const [running] = await startProcesses(1);
+  // Browsers open connections before they have a use for them.
+  const unused = connect(Number(new URL(running.url).port), '127.0.0.1').on(
+    'error',
+    () => undefined,
+  );
+  await once(unused, 'connect');
   const upload = await halfUpload(running.url, (await running.client.signUp()).token);
   const stopped = running.stop('SIGTERM');
   await vi.waitFor(
@@ -79,6 +89,7 @@ it('finishes an upload that is in flight at SIGTERM', async () => {
   );
   upload.finish();
   expect(await upload.status).toBe(201);
+  await vi.waitUntil(() => running.process().exitCode !== null, { timeout: 30_000 });
   await stopped;
   expect(running.process().exitCode).toBe(0);
 }, 120_000);

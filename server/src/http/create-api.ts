@@ -3,7 +3,6 @@
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -14,11 +13,14 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { Refusal } from '../infra/refusal';
 import type { Settings } from '../infra/settings';
 import type { Api } from './api';
 import { answerError, loggableError } from './errors';
+import { dropIdleConnectionsOnClose } from './idle-connections';
+import { takeTurns } from './take-turns';
 
 /** Long enough for the largest upload on a 2G connection. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
@@ -36,6 +38,13 @@ const contentPolicy = {
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
 };
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
+  // Google's sign-in window returns to this origin and must still find its opener.
+  crossOriginOpenerPolicy: false,
+  strictTransportSecurity: { includeSubDomains: false },
+});
 
 export interface LogStream {
   write(line: string): void;
@@ -63,20 +72,18 @@ export async function createApi(settings: Settings, logStream?: LogStream): Prom
   api.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this address.');
   });
-  api.addHook('onRequest', (_, reply, done) => {
+  dropIdleConnectionsOnClose(api);
+  api.addHook('onRequest', takeTurns());
+  api.addHook('onRequest', (request, reply, done) => {
     void reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  await api.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
-    // Google's sign-in window returns to this origin and must still find its opener.
-    crossOriginOpenerPolicy: false,
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // Up to here, setting up a stream costs more than the compression.
+    syncThreshold: 64 * 1024,
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
   });
   await api.register(multipart);

@@ -3,7 +3,7 @@
 import type { Services } from '../../infra/services';
 import { Refusal } from '../../infra/refusal';
 import type { Db } from '../../infra/database/tables';
-import { sha256 } from './sessions';
+import { sha256 } from '../../infra/sha256';
 
 export interface Allowance {
   /** Whose secret is being guessed, such as an email address. */

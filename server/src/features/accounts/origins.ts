@@ -9,7 +9,7 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Db } from '../../infra/database/tables';
-import { sha256 } from './sessions';
+import { sha256 } from '../../infra/sha256';
 
 export interface Origin {
   /** Guesses that share a key share an allowance. */

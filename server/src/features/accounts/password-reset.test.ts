@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { PASSWORD, refusal, useServer } from '../../../test/harness';
-import { sha256 } from './sessions';
+import { sha256 } from '../../infra/sha256';
 
 const NEW_PASSWORD = 'a brand new one';
 const codeIn = (letter: string) => /^\d{3} \d{3} \d{3}/m.exec(letter)![0];

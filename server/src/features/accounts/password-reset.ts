@@ -7,11 +7,12 @@ import type { SignedIn } from '@family/core/contract';
 
 import { Refusal } from '../../infra/refusal';
 import type { Services } from '../../infra/services';
+import { sha256 } from '../../infra/sha256';
 import { forgetAttempts, refundAttempt, requireAttempt, takeAttempt } from './attempts';
 import type { Origin } from './origins';
 import { hashPassword } from './passwords';
 import { resetLetter } from './reset-letter';
-import { sha256, startSession } from './sessions';
+import { startSession } from './sessions';
 import { findUser, updateUser } from './users';
 
 const CODE_DIGITS = 9;

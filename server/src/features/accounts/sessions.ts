@@ -1,15 +1,14 @@
 /** A session is a random token, of which only the hash is stored. */
 
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import type { SignedIn } from '@family/core/contract';
 
 import type { Caller } from '../../http/api';
 import type { Db, UserRow } from '../../infra/database/tables';
 import { Refusal } from '../../infra/refusal';
+import { sha256 } from '../../infra/sha256';
 import { accountDeleted, asUser } from './users';
-
-export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
 
 /** Call it in the transaction that holds the user's row, so that no reset or deletion misses it. */
 export async function startSession(

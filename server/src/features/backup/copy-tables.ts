@@ -3,6 +3,7 @@
 import { sql, type Kysely } from 'kysely';
 
 import type { Db } from '../../infra/database/tables';
+import { inBatches } from './batches';
 
 type AnyRow = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, AnyRow>>;
@@ -29,14 +30,8 @@ async function* postgresBatches(trx: Db, table: string): AsyncGenerator<AnyRow[]
   await sql`close copying`.execute(trx);
 }
 
-async function* sqliteBatches(trx: Db, table: string): AsyncGenerator<AnyRow[]> {
-  let batch: AnyRow[] = [];
-  for await (const row of (trx as unknown as AnyDb).selectFrom(table).selectAll().stream()) {
-    if (batch.push(row) < BATCH_ROWS) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
+function sqliteBatches(trx: Db, table: string): AsyncGenerator<AnyRow[]> {
+  return inBatches((trx as unknown as AnyDb).selectFrom(table).selectAll().stream(), BATCH_ROWS);
 }
 
 /** Reads one moment of `source`, however it changes meanwhile. `target` is a transaction. */

@@ -1,31 +1,40 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { openDatabase, SQLITE_FILE } from '../../infra/database/open';
 import type { Db } from '../../infra/database/tables';
 import { diskStore } from '../../infra/media/disk';
 import { openMedia } from '../../infra/media/open';
+import type { MediaFile, MediaStore } from '../../infra/media/store';
 import type { Settings } from '../../infra/settings';
-import { checksumOf, CHECKSUMS_FILE, forEachMediaKey } from './archive';
+import { settleAll } from '../../infra/settle-all';
+import { sha256 } from '../../infra/sha256';
+import { checksumOf, CHECKSUMS_FILE, readMedia } from './archive';
+import { inBatches } from './batches';
 import { copyTables, tablesIn } from './copy-tables';
+
+const CHECKED_AT_ONCE = 32;
 
 async function verify(folder: string): Promise<void> {
   const list = join(folder, CHECKSUMS_FILE);
   if (!existsSync(list))
     throw new Error(`${folder} is not a finished backup: it has no ${CHECKSUMS_FILE}.`);
-  let path = '';
-  for await (const line of createInterface(createReadStream(list))) {
-    const [expected, listed = ''] = line.split('  ');
-    path = listed;
-    if ((await checksumOf(join(folder, path)).catch(() => null)) !== expected) {
-      throw new Error(
-        `The backup is damaged: ${path} is missing or changed. Nothing was restored.`,
-      );
-    }
+  const copies = diskStore(join(folder, 'media'));
+  async function check(line: string): Promise<string> {
+    const [expected, path = ''] = line.split('  ');
+    // Only the database can be too large to read whole.
+    const found = path.startsWith('media/')
+      ? sha256((await copies.read(basename(path))) ?? '')
+      : await checksumOf(join(folder, path)).catch(() => null);
+    if (found === expected) return path;
+    throw new Error(`The backup is damaged: ${path} is missing or changed. Nothing was restored.`);
   }
-  if (path !== SQLITE_FILE)
+  let lastPath: string | undefined;
+  for await (const lines of inBatches(createInterface(createReadStream(list)), CHECKED_AT_ONCE))
+    lastPath = (await settleAll(lines.map(check))).at(-1);
+  if (lastPath !== SQLITE_FILE)
     throw new Error(`The backup is damaged: ${CHECKSUMS_FILE} is cut short.`);
 }
 
@@ -37,17 +46,23 @@ async function requireEmpty(db: Db): Promise<void> {
   }
 }
 
+/** An earlier restore may have left the file whole, or half written. */
+async function stillToWrite(media: MediaStore, file: MediaFile): Promise<MediaFile[]> {
+  const present = await media.read(file.key);
+  if (present?.equals(file.bytes)) return [];
+  if (present) await media.remove(file.key);
+  return [file];
+}
+
 /** Files go first and rows in one transaction, so a restore that is cut short can simply be run again. */
 async function load(archive: Db, folder: string, settings: Settings): Promise<number> {
   const { db } = await openDatabase(settings);
   try {
     await requireEmpty(db);
     const [copies, media] = [diskStore(join(folder, 'media')), openMedia(settings)];
-    const photoCount = await forEachMediaKey(archive, async (key) => {
-      const bytes = await copies.read(key);
-      if (!bytes || (await media.read(key))?.equals(bytes)) return;
-      await media.remove(key);
-      await media.put(key, bytes);
+    const { photoCount } = await readMedia(archive, copies, async (files) => {
+      const lacking = await settleAll(files.map((file) => stillToWrite(media, file)));
+      await media.put(lacking.flat());
     });
     const tables = await tablesIn(archive);
     // The target keeps its own new epoch, which tells phones to list their photos afresh.

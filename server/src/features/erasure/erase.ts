@@ -1,5 +1,8 @@
 /** Deleting an account: shut at once, then erased by a job that can resume from any point. */
 
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import type { Db } from '../../infra/database/tables';
 import { scheduleJob } from '../../infra/jobs';
 import type { Services } from '../../infra/services';
 import { forgetAttempts } from '../accounts/attempts';
@@ -46,11 +49,25 @@ async function erasePhotos({ db, media }: Omit<Services, 'jobs'>, ownerId: strin
   }
 }
 
+/** One at a time, since SQLite serves nobody else while it deletes. */
+async function eraseHostedCampfires(db: Db, hostId: string): Promise<void> {
+  const hosted = await db
+    .selectFrom('campfires')
+    .select('id')
+    .where('hostId', '=', hostId)
+    .execute();
+  for (const { id } of hosted) {
+    await db.deleteFrom('campfires').where('id', '=', id).execute();
+    await nextTurn();
+  }
+}
+
 export async function eraseAccount(
   services: Omit<Services, 'jobs'>,
   userId: string,
 ): Promise<void> {
   await erasePhotos(services, userId);
+  await eraseHostedCampfires(services.db, userId);
   await services.mail.forget(userId);
   // Every other table that holds a user's data refers to this row with `on delete cascade`.
   await services.db.deleteFrom('users').where('id', '=', userId).execute();

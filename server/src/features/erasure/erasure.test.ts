@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { PASSWORD, refusal, useServer } from '../../../test/harness';
-import { sha256 } from '../accounts/sessions';
+import { sha256 } from '../../infra/sha256';
 
 const server = useServer();
 afterEach(() => void vi.restoreAllMocks());
@@ -89,10 +89,10 @@ it('leaves nothing of an upload that was in flight', async () => {
   const before = await server.files('media');
   const { media, jobs } = server.services;
   const { put } = media;
-  vi.spyOn(media, 'put').mockImplementationOnce(async (key, bytes) => {
+  vi.spyOn(media, 'put').mockImplementationOnce(async (files) => {
     await call('DELETE', '/me');
     await jobs.runDue();
-    await put(key, bytes);
+    await put(files);
   });
 
   expect(await upload()).toMatchObject(refusal(401, 'account_deleted'));

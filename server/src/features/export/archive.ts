@@ -44,13 +44,12 @@ async function* entriesOf(
     if (!jpeg) continue;
     const path = archivePath(photo, files.size + 1, ids.length);
     files.set(photo.id, path);
-    yield { path, content: withOwnTags(jpeg, photo, md5), compress: false };
+    yield { path, content: Buffer.concat(withOwnTags(jpeg, photo, md5)) };
   }
-  yield { path: 'album.html', content: albumPage(pages(), language), compress: true };
+  yield { path: 'album.html', content: albumPage(pages(), language) };
   yield {
     path: 'photos.json',
     content: libraryJson(db, ownerId, pages(), new Date(now())),
-    compress: true,
   };
 }
 
@@ -58,7 +57,7 @@ export async function openArchive(
   services: Services,
   ownerId: string,
   language: Language,
-): Promise<Readable> {
+): Promise<NodeJS.ReadableStream> {
   const ids = await idsInTimeOrder(services.db, ownerId);
   return zipStream(entriesOf(services, ownerId, ids, language));
 }

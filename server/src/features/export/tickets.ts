@@ -5,7 +5,7 @@ import { randomBytes } from 'node:crypto';
 import type { Caller } from '../../http/api';
 import { Refusal } from '../../infra/refusal';
 import type { Services } from '../../infra/services';
-import { sha256 } from '../accounts/sessions';
+import { sha256 } from '../../infra/sha256';
 
 const TICKET_LIFE_MS = 5 * 60_000;
 

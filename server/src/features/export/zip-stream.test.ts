@@ -9,13 +9,21 @@ import { zipStream } from './zip-stream';
 it('asks for no more entries than its reader has room for', async () => {
   let asked = 0;
   async function* entries() {
-    while (asked < 50)
-      yield { path: `${asked++}.jpg`, content: [Buffer.alloc(300_000)], compress: false };
+    while (asked < 50) yield { path: `${asked++}.jpg`, content: Buffer.alloc(300_000) };
   }
   const zip = zipStream(entries());
   await setTimeout(100);
   expect(asked).toBeLessThan(5);
   expect(Object.keys(unzipSync(await buffer(zip)))).toHaveLength(50);
+});
+
+it('holds more entries than a ZIP without its 64-bit form can list', async () => {
+  async function* entries() {
+    for (let count = 0; count < 66_000; count++)
+      yield { path: `ছবি ${count}`, content: Buffer.from('x') };
+  }
+  const names = Object.keys(unzipSync(await buffer(zipStream(entries()))));
+  expect([names.length, names.at(-1)]).toEqual([66_000, 'ছবি 65999']);
 });
 
 it('fails, and does not end as if whole, when an entry cannot be read', async () => {
@@ -24,7 +32,7 @@ it('fails, and does not end as if whole, when an entry cannot be read', async ()
     throw new Error('The database is gone.');
   }
   async function* entries() {
-    yield { path: 'photos.json', content: content(), compress: true };
+    yield { path: 'photos.json', content: content() };
   }
   await expect(buffer(zipStream(entries()))).rejects.toThrow('The database is gone.');
 });

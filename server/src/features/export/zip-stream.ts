@@ -1,38 +1,29 @@
 import { Readable } from 'node:stream';
+import { promisify } from 'node:util';
 
-import { ZipFile } from 'yazl';
+import ZipStream from 'zip-stream';
 
 export interface ZipEntry {
   path: string;
-  content: Iterable<Uint8Array> | AsyncIterable<string>;
-  compress: boolean;
+  /** Bytes are stored as they are, and text is compressed. */
+  content: Buffer | AsyncIterable<string>;
 }
 
 /** Asks for an entry only when the reader has nearly caught up, so that few are in memory. */
-export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
-  const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
-  // The connection breaks, so that nobody takes part of an archive for the whole.
-  const fail = (error: Error): void => void output.destroy(error);
-  zip.on('error', fail);
-
-  // The writer keeps each entry's callback to the end, so the callback must not hold the content.
-  let waiting: Readable;
-  const turnOf = (path: string, compress: boolean): Promise<void> =>
-    new Promise((resolve) =>
-      zip.addReadStreamLazy(path, { compress }, (begin) => {
-        begin(null, waiting);
-        resolve();
-      }),
-    );
+export function zipStream(entries: AsyncIterable<ZipEntry>): ZipStream {
+  const zip = new ZipStream({ forceLocalTime: true });
+  const add = promisify(zip.entry.bind(zip));
 
   async function write(): Promise<void> {
-    for await (const { path, content, compress } of entries) {
-      waiting = Readable.from(content, { objectMode: false }).on('error', fail);
-      await turnOf(path, compress);
+    for await (const { path, content } of entries) {
+      const store = Buffer.isBuffer(content);
+      const source = store ? content : Readable.from(content, { objectMode: false });
+      await add(source, { name: path, store });
+      if (zip.writableNeedDrain) await new Promise((resolve) => zip.once('drain', resolve));
     }
-    zip.end();
+    zip.finalize();
   }
-  write().catch(fail);
-  return output;
+  // The connection breaks, so that nobody takes part of an archive for the whole.
+  write().catch((error: Error) => zip.destroy(error));
+  return zip;
 }

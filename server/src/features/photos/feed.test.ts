@@ -26,6 +26,16 @@ it('gives each change once, in pages, and the same after a restart', async () =>
   expect(await feed(`since=${last.cursor}`)).toEqual({ ...last, photos: [] });
 });
 
+it('ends a page early when its stories are long, and misses none', async () => {
+  const { addPhoto, call } = await server.signUp();
+  const story = 'ক্ষ্মী'.repeat(5000);
+  const added = await Promise.all(Array.from({ length: 20 }, () => addPhoto({ story })));
+  const first = (await call('GET', '/photos')).body;
+  const second = (await call('GET', `/photos?since=${first.cursor}`)).body;
+  expect([first.photos.length, first.more, second.more]).toEqual([17, true, false]);
+  expect(byId([...first.photos, ...second.photos])).toEqual(byId(added));
+});
+
 it('misses nothing while other devices write', async () => {
   const { addPhoto, edit, call } = await server.signUp();
   let isWriting = true;

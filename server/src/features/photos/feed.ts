@@ -7,6 +7,19 @@ import { Refusal } from '../../infra/refusal';
 import { activeUser } from '../accounts/users';
 import { asPhoto } from './records';
 
+/** Keeps a page of long stories small enough to arrive over a slow connection. */
+const PAGE_TEXT_LENGTH = 500_000;
+
+/** The version of the first photo whose text no longer fits. */
+function firstTooLong(photos: PhotoRow[]): number {
+  let length = 0;
+  for (const { story, storyConflicts, version } of photos) {
+    if (length > PAGE_TEXT_LENGTH) return version;
+    length += (story?.length ?? 0) + storyConflicts.length;
+  }
+  return Infinity;
+}
+
 /** Null when the cursor belongs to a history that this database does not have. */
 function positionOf(cursor: string, epoch: string, changeCount: number): number | null {
   const [, cursorEpoch, position] = /^(\w+)\.(\d+)$/.exec(cursor) ?? [];
@@ -37,13 +50,13 @@ export async function readFeed(
   const tombstones = await changesIn('deletedPhotos').execute();
 
   const versions = [...photos, ...tombstones].map(({ version }) => version).sort((a, b) => a - b);
-  const firstLeftOut = versions[limit];
-  const end = firstLeftOut === undefined ? changeCount : firstLeftOut - 1;
+  const firstLeftOut = Math.min(versions[limit] ?? Infinity, firstTooLong(photos));
+  const end = Math.min(changeCount, firstLeftOut - 1);
   return {
     photos: photos.filter(({ version }) => version <= end).map(asPhoto),
     deletedIds: tombstones.filter(({ version }) => version <= end).map(({ id }) => id),
     cursor: `${epoch}.${end}`,
-    more: firstLeftOut !== undefined,
+    more: end < changeCount,
     restarted: position === null,
   };
 }

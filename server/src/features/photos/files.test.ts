@@ -7,7 +7,7 @@ const server = useServer();
 it('clears an upload that never committed, and never a file merely for having no row', async () => {
   const { addPhoto, upload } = await server.signUp();
   await addPhoto();
-  await server.services.media.put('unknown.jpg', Buffer.from('has no row'));
+  await server.services.media.put([{ key: 'unknown.jpg', bytes: Buffer.from('has no row') }]);
   const before = await server.files('media');
 
   // Both files get written, and then the request halts as if its process had died.
@@ -16,9 +16,9 @@ it('clears an upload that never committed, and never a file merely for having no
   let written = 0;
   let resume = () => {};
   const halt = new Promise<void>((resolve) => (resume = resolve));
-  vi.spyOn(media, 'put').mockImplementation(async (key, bytes) => {
-    await put(key, bytes);
-    written++;
+  vi.spyOn(media, 'put').mockImplementation(async (files) => {
+    await put(files);
+    written += files.length;
     await halt;
   });
   const halted = upload();

@@ -14,15 +14,14 @@ export const fileRemoval = (storageFileId: string): Job => ({
   subject: storageFileId,
 });
 
-/** Settles only when neither write is running, so that a removal after a failure misses nothing. */
-export async function storeFiles(
+export function storeFiles(
   media: MediaStore,
   storageFileId: string,
   images: Record<ImageSize, Buffer>,
 ): Promise<void> {
-  const writes = imageSizes.map((size) => media.put(mediaKey(storageFileId, size), images[size]));
-  await Promise.allSettled(writes);
-  await Promise.all(writes);
+  return media.put(
+    imageSizes.map((size) => ({ key: mediaKey(storageFileId, size), bytes: images[size] })),
+  );
 }
 
 export async function removeFiles(media: MediaStore, storageFileId: string): Promise<void> {

@@ -2,14 +2,11 @@
 
 import { limits } from '@family/core';
 import sharp, { type Metadata } from 'sharp';
-import { rgbaToThumbHash } from 'thumbhash';
 
 import { Refusal } from '../../infra/refusal';
 import { damaged, withoutMetadata } from './jpeg-segments';
+import { previewsOf, type Previews } from './thumbnail';
 
-const THUMB_SHORT_EDGE_PIXELS = 320;
-const THUMB_QUALITY = 78;
-const THUMBHASH_EDGE_PIXELS = 32;
 const REDRAWN_QUALITY = 90;
 /** The X of sRGB's red and green primaries, as every ICC profile of it states them. */
 const SRGB_PRIMARIES = { rXYZ: 0.436, gXYZ: 0.385 };
@@ -18,12 +15,10 @@ const SRGB_PRIMARIES = { rXYZ: 0.436, gXYZ: 0.385 };
 sharp.cache(false);
 sharp.concurrency(1);
 
-export interface PreparedImage {
+export interface PreparedImage extends Previews {
   full: Buffer;
-  thumb: Buffer;
   width: number;
   height: number;
-  thumbhash: string;
 }
 
 /** By its numbers: a profile's name can say "sRGB" of a wider gamut's tone curve. */
@@ -43,24 +38,6 @@ function dependsOnTags({ orientation = 1, space, icc }: Metadata): boolean {
   return orientation !== 1 || space === 'cmyk' || (icc !== undefined && !isSrgb(icc));
 }
 
-async function previews(jpeg: Buffer): Promise<Pick<PreparedImage, 'thumb' | 'thumbhash'>> {
-  // Only a decode finds damage inside a scan, so the thumbnail doubles as the check.
-  const thumb = await sharp(jpeg, { failOn: 'warning' })
-    .resize(THUMB_SHORT_EDGE_PIXELS, THUMB_SHORT_EDGE_PIXELS, {
-      fit: 'outside',
-      withoutEnlargement: true,
-    })
-    .jpeg({ quality: THUMB_QUALITY })
-    .toBuffer();
-  const tiny = await sharp(thumb)
-    .resize(THUMBHASH_EDGE_PIXELS, THUMBHASH_EDGE_PIXELS, { fit: 'inside', kernel: 'linear' })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const thumbhash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
-  return { thumb, thumbhash: Buffer.from(thumbhash).toString('base64') };
-}
-
 export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
   const stripped = withoutMetadata(upload);
   try {
@@ -77,7 +54,7 @@ export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
           .jpeg({ quality: REDRAWN_QUALITY })
           .toBuffer()
       : stripped;
-    return { full, ...metadata.autoOrient, ...(await previews(full)) };
+    return { full, ...metadata.autoOrient, ...(await previewsOf(full)) };
   } catch (error) {
     throw error instanceof Refusal ? error : damaged();
   }

@@ -10,6 +10,7 @@ import { sendImage } from './send-image';
 import { listStoryVersions } from './stories';
 import { addPhoto } from './upload';
 import { readUploadForm } from './upload-form';
+import { createUploadRoom } from './upload-room';
 
 const params = contract.idParams;
 const photoOrClash = { 200: contract.photo, 409: contract.photoErrorBody };
@@ -20,6 +21,7 @@ function keyOf({ caller, params }: { caller: Caller; params: { id: string } }): 
 
 export function photoRoutes(api: Api, services: Services): void {
   const { db, media } = services;
+  const holdRoom = createUploadRoom();
 
   api.post(
     '/photos',
@@ -30,6 +32,7 @@ export function photoRoutes(api: Api, services: Services): void {
       },
     },
     async (request, reply) => {
+      holdRoom(request, reply);
       const form = await readUploadForm(request, reply);
       const { photo, isNew } = await addPhoto(services, request.caller.userId, form);
       return reply.code(isNew ? 201 : 200).send(photo);

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { Refusal } from '../../infra/refusal';
 
 const META_BYTES = 1024 * 1024;
+const MOST_BYTES = limits.uploadBytes + META_BYTES;
 const SILENCE_MS = 60_000;
 
 /** A bad `fileDate` must not cost the photo, so it is judged later, and dropped. */
@@ -24,11 +25,18 @@ const tooLarge = (): Refusal =>
 const malformed = (): Refusal =>
   new Refusal('invalid_request', 'Send multipart form data: `meta` as JSON, then `file`.');
 
+/** The most that the request can bring. */
+export function declaredBytes({ headers }: FastifyRequest): number {
+  const bytes = Number(headers['content-length'] ?? MOST_BYTES);
+  if (bytes > MOST_BYTES) throw tooLarge();
+  return bytes;
+}
+
 async function readParts(request: FastifyRequest): Promise<{ meta: unknown; file?: Buffer }> {
   let meta: unknown;
   let file: Buffer | undefined;
   try {
-    const bounds = { fileSize: limits.uploadBytes, fieldSize: META_BYTES, parts: 4 };
+    const bounds = { fileSize: limits.uploadBytes, fieldSize: META_BYTES, parts: 4, files: 2 };
     for await (const part of request.parts({ limits: bounds })) {
       const value = part.type === 'file' ? await part.toBuffer() : part.value;
       if (part.fieldname === 'file' && Buffer.isBuffer(value)) file = value;
@@ -49,14 +57,19 @@ export async function readUploadForm(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<UploadForm> {
-  if (Number(request.headers['content-length']) > limits.uploadBytes + META_BYTES) throw tooLarge();
-  const stalled = new Promise<never>((_, reject) => {
+  const parts = readParts(request);
+  const outOfBounds = new Promise<never>((_, reject) => {
+    // The parser would say so only at the end of a body that may have none.
+    let received = 0;
+    request.raw.on('data', ({ length }: Buffer) => {
+      if (received <= MOST_BYTES && (received += length) > MOST_BYTES) reject(tooLarge());
+    });
     request.raw.setTimeout(SILENCE_MS, () => {
       void reply.header('connection', 'close');
       reject(new Refusal('upload_stalled', 'The upload stopped arriving.'));
     });
   });
-  const { meta, file } = await Promise.race([readParts(request), stalled]).finally(() =>
+  const { meta, file } = await Promise.race([parts, outOfBounds]).finally(() =>
     request.raw.setTimeout(0),
   );
   if (!meta || !file) throw malformed();

@@ -1,13 +1,27 @@
-import { mkdir, open, readFile, rm } from 'node:fs/promises';
+import fs from 'node:fs';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
+import { settleAll } from '../settle-all';
 import type { MediaStore } from './store';
+
+// These cost about half of what node:fs/promises does, which wraps each open file in an object.
+const open = promisify(fs.open);
+const fsync = promisify(fs.fsync);
+const close = promisify(fs.close);
+const readFile = promisify(fs.readFile);
+const writeFile = promisify(fs.writeFile);
 
 async function flushFolder(path: string): Promise<void> {
   // Windows cannot flush a folder, and NTFS journals its entries.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  await fsync(folder).finally(() => close(folder));
+}
+
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
 }
 
 /** Files are spread over folders by the first two characters of their keys. */
@@ -19,31 +33,25 @@ export function diskStore(root: string): MediaStore {
 
   async function prepareFolder(folder: string): Promise<void> {
     if (durableFolders.has(folder)) return;
-    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await fs.promises.mkdir(folder, { recursive: true, mode: 0o700 });
     await flushFolder(root);
-    await flushFolder(dirname(root));
+    if (durableFolders.size === 0) await flushFolder(dirname(root));
     durableFolders.add(folder);
   }
 
   return {
     // No temporary name is needed: nothing reads a key until its row has committed.
-    async put(key, bytes) {
-      const path = pathOf(key);
-      await prepareFolder(dirname(path));
-      const file = await open(path, 'wx', 0o600);
-      try {
-        await file.writeFile(bytes);
-        await file.sync();
-      } finally {
-        await file.close();
-      }
-      await flushFolder(dirname(path));
+    async put(files) {
+      const folders = [...new Set(files.map(({ key }) => dirname(pathOf(key))))];
+      await settleAll(folders.map(prepareFolder));
+      await settleAll(
+        files.map(({ key, bytes }) =>
+          writeFile(pathOf(key), bytes, { flag: 'wx', mode: 0o600, flush: true }),
+        ),
+      );
+      await settleAll(folders.map(flushFolder));
     },
-    read: (key) =>
-      readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
-    remove: (key) => rm(pathOf(key), { force: true }),
+    read: (key) => readFile(pathOf(key)).catch(nullIfMissing),
+    remove: async (key) => void (await fs.promises.unlink(pathOf(key)).catch(nullIfMissing)),
   };
 }

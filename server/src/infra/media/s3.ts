@@ -1,6 +1,7 @@
 import { AwsClient } from 'aws4fetch';
 
 import type { Settings } from '../settings';
+import { settleAll } from '../settle-all';
 import type { MediaStore } from './store';
 
 const TIMEOUT_MS = 30_000;
@@ -50,7 +51,8 @@ export function s3Store(settings: Settings): MediaStore {
   }
 
   return {
-    put: async (key, bytes) => void (await call('PUT', key, bytes)),
+    put: async (files) =>
+      void (await settleAll(files.map(({ key, bytes }) => call('PUT', key, bytes)))),
     read: (key) => call('GET', key),
     remove: async (key) => void (await call('DELETE', key)),
   };
