@@ -63,6 +63,13 @@ it('sends a reduced copy of the newest photo, and nothing else about the user', 
   );
 });
 
+it("logs the model's reason for failing, and nothing that it wrote", async () => {
+  standIn.behaviour = 'fail';
+  await (await reader()).generate();
+  expect(server.log).toContain('status 500. The stand-in was told to fail');
+  expect(server.log).not.toContain('where the light falls');
+});
+
 it.each(['fail', 'hang', 'empty', 'unsafe', 'refuse', 'cut off'])(
   'counts nothing when the model is told: %s',
   async (behaviour) => {

@@ -20,6 +20,9 @@ export interface Model {
 /** Bangla costs several tokens a letter, and a thinking model spends more before it answers. */
 const MAX_TOKENS = 4096;
 
+const REASON_LENGTH = 200;
+
+const failure = z.object({ error: z.object({ message: z.string() }) });
 const completion = z.object({
   choices: z.array(
     z.object({
@@ -28,6 +31,12 @@ const completion = z.object({
     }),
   ),
 });
+
+/** Such as a model that cannot see. After a colon, llama.cpp may quote what it wrote of the photo. */
+async function reasonOf(response: Response): Promise<string> {
+  const { data } = failure.safeParse(await response.json().catch(() => null));
+  return data?.error.message.split(': ')[0]?.slice(0, REASON_LENGTH) ?? '';
+}
 
 export function connectModel({
   AI_BASE_URL,
@@ -64,7 +73,10 @@ export function connectModel({
       redirect: 'error',
       signal: AbortSignal.timeout(AI_TIMEOUT_SECONDS * 1000),
     });
-    if (!response.ok) throw new Error(`The model answered with status ${response.status}.`);
+    if (!response.ok)
+      throw new Error(
+        `The model answered with status ${response.status}. ${await reasonOf(response)}`,
+      );
     const [choice] = completion.parse(await response.json()).choices;
     if (!choice || choice.message.refusal) throw new Error('The model declined.');
     const ending = choice.finish_reason ?? 'stop';
