@@ -73,7 +73,7 @@ export const stories = {
       'Drafts, and photos or changes that are waiting to be sent, are only on this device. The export will leave them out.',
     anyway: 'Export anyway',
     preparing: 'Preparing…',
-    progress: '{{megabytes}} MB downloaded',
+    progress: '{{megabytes}} of about {{total}} MB',
     started: 'Your download has started',
     interrupted: 'The download stopped. Check your connection and free space, then try again.',
     failed: 'Could not export',

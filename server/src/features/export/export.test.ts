@@ -216,6 +216,14 @@ describe('a ticket', () => {
     expect(server.log).not.toContain(/tickets\/([\w-]+)/.exec(url)[1]);
   });
 
+  it("says about how large the archive will be, from its owner's images alone", async () => {
+    const { addPhoto, call } = await server.signUp();
+    const aboutBytes = async () => (await call('POST', '/export/tickets', {})).body.aboutBytes;
+    expect(await aboutBytes()).toBe(0);
+    const [{ url }] = [await addPhoto(), await addPhoto()];
+    expect(await aboutBytes()).toBe(2 * (await call('GET', url)).bytes.length);
+  });
+
   it('expires', async () => {
     const url = await ticketOf(await server.signUp());
     server.clockOffsetMs += 5 * 60_000;

@@ -16,6 +16,15 @@ export interface ExportedPhoto extends Photo {
   file: string | null;
 }
 
+export async function imageBytes(db: Db, ownerId: string): Promise<number> {
+  const { bytes } = await db
+    .selectFrom('photos')
+    .select(({ fn }) => fn.sum<number | null>('fullBytes').as('bytes'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
+}
+
 /** The ids, oldest photo first, with undated ones last. */
 export async function idsInTimeOrder(db: Db, ownerId: string): Promise<string[]> {
   const rows = await db

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Api } from '../../http/api';
 import type { Services } from '../../infra/services';
 import { openArchive } from './archive';
+import { imageBytes } from './library-pages';
 import { issueTicket, redeemTicket } from './tickets';
 
 /** A HEAD request would use up a ticket, or build a whole archive for nobody. */
@@ -37,7 +38,10 @@ export function exportRoutes(api: Api, services: Services): void {
     },
     async ({ caller, body }) => {
       const { language } = contract.exportOptions.parse(body ?? {});
-      return { url: `/export/tickets/${await issueTicket(services, caller)}?language=${language}` };
+      return {
+        url: `/export/tickets/${await issueTicket(services, caller)}?language=${language}`,
+        aboutBytes: await imageBytes(services.db, caller.userId),
+      };
     },
   );
 

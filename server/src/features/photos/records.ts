@@ -28,12 +28,27 @@ export const photoDeleted = (): Refusal =>
 
 export const noSuchPhoto = (): Refusal => new Refusal('not_found', 'There is no such photo.');
 
+/** Field by field: spreading a row costs more than reading it from the database. */
 export function asPhoto(row: PhotoRow): Photo {
-  const { storySavedAt, ...fields } = row;
   // Two people on one phone can hold the same id, so the file's own id keeps their caches apart.
   const imageUrl = (size: string): string => `/photos/${row.id}/${size}?file=${row.storageFileId}`;
   return {
-    ...fields,
+    id: row.id,
+    ownerId: row.ownerId,
+    version: row.version,
+    storageFileId: row.storageFileId,
+    sourceHash: row.sourceHash,
+    width: row.width,
+    height: row.height,
+    thumbhash: row.thumbhash,
+    takenAt: row.takenAt,
+    takenAtPrecision: row.takenAtPrecision,
+    fileName: row.fileName,
+    albumName: row.albumName,
+    addedOn: row.addedOn,
+    pickOrder: row.pickOrder,
+    story: row.story,
+    storyRevision: row.storyRevision,
     url: imageUrl('full'),
     thumbUrl: imageUrl('thumb'),
     uploadState: 'done',

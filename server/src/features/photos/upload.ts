@@ -49,6 +49,7 @@ function newRow(ownerId: string, meta: Meta, image: PreparedImage, nowMs: number
     sourceHash: meta.sourceHash,
     width: image.width,
     height: image.height,
+    fullBytes: image.full.length,
     thumbhash: image.thumbhash,
     ...datesAfter(undated, { takenAt, takenAtPrecision }),
     fileDate: fileDate && JSON.stringify(fileDate),

@@ -71,6 +71,7 @@ async function createPhotoTables({ schema }: Db): Promise<void> {
     .addColumn('sourceHash', 'text', required)
     .addColumn('width', 'integer', required)
     .addColumn('height', 'integer', required)
+    .addColumn('fullBytes', 'integer', required)
     .addColumn('thumbhash', 'text', required)
     .addColumn('takenAt', 'text')
     .addColumn('takenAtPrecision', 'text')

@@ -34,6 +34,8 @@ export interface PhotoRow {
   sourceHash: string;
   width: number;
   height: number;
+  /** The size of the stored image. */
+  fullBytes: number;
   thumbhash: string;
   takenAt: string | null;
   takenAtPrecision: Precision | null;

@@ -1,5 +1,5 @@
 import type { Language } from '@family/core';
-import type { StoryVersion } from '@family/core/contract';
+import type { ExportTicket, StoryVersion } from '@family/core/contract';
 
 import { http, serverUrl } from '@/lib/http';
 
@@ -9,6 +9,7 @@ export async function fetchVersions(photoId: string): Promise<StoryVersion[]> {
 }
 
 /** An address that gives the ZIP once, with no sign-in. */
-export async function requestExportUrl(language: Language): Promise<string> {
-  return serverUrl + (await http.post<{ url: string }>('/export/tickets', { language })).data.url;
+export async function requestExport(language: Language): Promise<ExportTicket> {
+  const { data } = await http.post<ExportTicket>('/export/tickets', { language });
+  return { ...data, url: serverUrl + data.url };
 }

@@ -28,7 +28,9 @@ const download = jest.mocked(File.downloadFileAsync);
 beforeEach(() => {
   jest.resetAllMocks();
   useLibrary.setState({ unsentEditCount: 0 });
-  jest.spyOn(http, 'post').mockResolvedValue({ data: { url: '/export?ticket=once' } });
+  jest
+    .spyOn(http, 'post')
+    .mockResolvedValue({ data: { url: '/export?ticket=once', aboutBytes: 39.5 * 2 ** 20 } });
 });
 
 test('a phone shows the progress of the download, then shares the file', async () => {
@@ -39,7 +41,7 @@ test('a phone shows the progress of the download, then shares the file', async (
   });
   const { result } = await renderHook(useExport);
   await act(async () => void result.current.start());
-  expect(result.current.progress).toBe('12 MB downloaded');
+  expect(result.current.progress).toBe('12 of about 40 MB');
   expect(shareAsync).not.toHaveBeenCalled();
 
   await act(async () => finish());

@@ -8,7 +8,7 @@ import { useErrorText } from '@/lib/error-text';
 import { useLanguage } from '@/lib/i18n';
 import { saveArchive } from '@/platform/save-archive';
 
-import { requestExportUrl } from '../api/stories-api';
+import { requestExport } from '../api/stories-api';
 
 export interface Export {
   start(): Promise<void>;
@@ -24,6 +24,7 @@ export function useExport(): Export {
   const errorText = useErrorText();
   const { photos, edits, drafts } = useUnsentWork();
   const [megabytes, setMegabytes] = useState<number | null>(null);
+  const [total, setTotal] = useState(0);
 
   const confirmLeavingOut = (): Promise<boolean> =>
     confirm({
@@ -39,9 +40,10 @@ export function useExport(): Export {
       notify({ kind: 'error', title: t('stories.export.failed'), detail });
 
     setMegabytes(0);
-    const url = await requestExportUrl(language).catch((error: unknown) => fail(errorText(error)));
-    if (url) {
-      const outcome = await saveArchive(url, (bytes) =>
+    const ticket = await requestExport(language).catch((error: unknown) => fail(errorText(error)));
+    if (ticket) {
+      setTotal(Math.ceil(ticket.aboutBytes / MEGABYTE));
+      const outcome = await saveArchive(ticket.url, (bytes) =>
         setMegabytes(Math.floor(bytes / MEGABYTE)),
       ).catch(() => fail(t('stories.export.interrupted')));
       if (outcome === 'downloading')
@@ -52,6 +54,8 @@ export function useExport(): Export {
 
   if (megabytes === null) return { start, progress: null };
   const progress =
-    megabytes === 0 ? t('stories.export.preparing') : t('stories.export.progress', { megabytes });
+    megabytes === 0
+      ? t('stories.export.preparing')
+      : t('stories.export.progress', { megabytes, total: Math.max(total, megabytes) });
   return { start, progress };
 }
