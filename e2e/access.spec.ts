@@ -1,40 +1,116 @@
-import { expect, signIn, test } from './support';
+import type { Page } from '@playwright/test';
+
+import { expect, jpegFile, pickPhotos, signIn, test } from './support';
 import { audit } from './support/audit';
+import { addMany, tile, typeDate } from './support/grid';
+import { enlargeText } from './support/text-size';
 
-for (const language of ['en', 'bn']) {
-  test.describe(`axe finds no WCAG AA violation in "${language}"`, () => {
-    test.use({ locale: language });
+const scanned = { fileDate: { date: '2020-09-05', precision: 'day', source: 'scanned' } } as const;
+const story = 'মুক্তিযুদ্ধের স্মৃতি, চাঁদপুর, 1968';
 
-    test('on Welcome and sign-up', async ({ page }) => {
-      await page.goto('/app/');
-      await expect(page.getByTestId('sign-in')).toBeVisible();
-      await expect(page.locator('html')).toHaveAttribute('lang', language);
-      await audit(page, 'Welcome');
+/** Taps each control in turn, waits for `shown`, and audits the page. */
+async function visit(page: Page, taps: string[], shown: string) {
+  const find = (testId: string) => page.getByTestId(testId).filter({ visible: true }).first();
+  for (const testId of taps) await find(testId).click();
+  await find(shown).waitFor();
+  await audit(page, shown);
+}
 
-      await page.getByTestId('show-sign-up').click();
-      await expect(page.getByTestId('name-input')).toBeVisible();
-      await audit(page, 'Sign-up');
+for (const [language, textScale] of [
+  ['en', 1],
+  ['bn', 2],
+] as const) {
+  test.describe(`on a small phone in "${language}", with text at ${textScale * 100}%`, () => {
+    test.use({
+      locale: language,
+      viewport: { width: 320, height: 568 },
+      contextOptions: { reducedMotion: 'reduce' },
+    });
+    test.beforeEach(({ page }) => enlargeText(page, textScale));
+
+    test('the grid, dating and stories pass the audit', async ({ page, account, api }) => {
+      const [print] = await addMany(api, 2, () => ({ ...scanned, story: 'First telling' }));
+      const path = `/photos/${print!.id}`;
+      await api.call('PATCH', path, { story, storyRevision: print!.storyRevision });
+      await api.request('PATCH', path, { story: 'Another telling', storyRevision: null });
+      await signIn(page, account);
+
+      await visit(page, [], `photo-tile-${print!.id}`);
+      await visit(page, ['show-years'], 'jump-to-2020');
+      await visit(page, ['close-sheet', 'select-month-2020-09'], 'set-date');
+      await visit(page, ['delete-selected'], 'confirm-action');
+      await visit(page, ['confirm-cancel', 'set-date'], 'decade-1970');
+      await visit(page, ['decade-1970', 'year-1972'], 'month-9');
+      await visit(page, ['month-9'], 'day-16');
+      await visit(page, ['date-done'], 'undo-dates');
+
+      await visit(page, ['undo-dates', 'needs-date'], 'start-run');
+      await visit(page, ['start-run'], 'suggestion-story');
+      await visit(page, ['skip-photo', 'skip-photo'], 'finish-run');
+
+      await visit(page, ['finish-run', 'back', 'needs-attention'], 'story-conflict');
+      await visit(page, ['story-versions'], 'story-version');
+      await visit(page, ['close-sheet', 'back', 'show-stories'], 'story-page');
+      await page.getByTestId('search-input').fill('1968');
+      await visit(page, [], 'search-result');
     });
 
-    test('on Photos, a photo and its date control', async ({ page, account, api }) => {
-      await api.addPhoto();
-      const photo = await api.addPhoto({
-        takenAt: '1998-03-01',
-        takenAtPrecision: 'month',
-        story: 'ঈদের সকাল',
-      });
+    test('an import passes the audit', async ({ page, account }) => {
       await signIn(page, account);
-      const tile = page.getByTestId(`photo-tile-${photo.id}`);
-      await expect(tile).toBeVisible();
-      await audit(page, 'Photos');
+      await visit(page, [], 'no-photos');
 
-      await tile.click();
-      await expect(page.getByTestId('story-input')).toBeVisible();
-      await audit(page, 'A photo');
-
-      await page.getByTestId('date-field').click();
-      await expect(page.getByTestId('date-text')).toBeVisible();
-      await audit(page, 'The date control');
+      const files = [await jpegFile('one.jpg'), await jpegFile('two.jpg')];
+      const cut = { ...files[0]!, name: 'cut.jpg', buffer: files[0]!.buffer.subarray(0, 60) };
+      let allowUploads = () => {};
+      const allowed = new Promise<void>((resolve) => (allowUploads = resolve));
+      await page.route('**/photos', (route) => allowed.then(() => route.continue()));
+      await pickPhotos(page, [...files, cut]);
+      await visit(page, ['import-progress'], 'failed-upload');
+      allowUploads();
+      await visit(page, ['close-sheet'], 'set-one-date');
     });
   });
 }
+
+test('photos are selected and dated by keyboard alone', async ({ page, account, api }) => {
+  const print = await api.addPhoto(scanned);
+  await signIn(page, account);
+  await page.getByTestId('select-photos').press('Enter');
+  await tile(page, print).press('Space');
+  await expect(tile(page, print)).toBeChecked();
+
+  await page.getByTestId('set-date').press('Enter');
+  await expect(page.getByTestId('close-sheet')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('date-control')).toBeHidden();
+  await expect(page.getByTestId('set-date')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('close-sheet')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('June 1985\n');
+  await expect.poll(api.photos).toMatchObject([{ takenAt: '1985-06-01' }]);
+});
+
+test('the browser’s Back leaves no question behind, and asks before losing a date', async ({
+  page,
+  account,
+  api,
+}) => {
+  const print = await api.addPhoto(scanned);
+  await signIn(page, account);
+  await tile(page, print).click();
+  await page.getByTestId('delete-photo').click();
+  await page.getByTestId('confirm-action').waitFor();
+  await page.goBack();
+  await expect(page.getByTestId('confirm-action')).toBeHidden();
+
+  await page.goto('/app/photos');
+  await tile(page, print).click();
+  await typeDate(page, '1975');
+  await page.evaluate(() => history.back());
+  await expect(page.getByText('Leave without saving the date?')).toBeVisible();
+  await page.getByTestId('confirm-cancel').click();
+  await page.getByTestId('save-photo').click();
+  await expect.poll(api.photos).toMatchObject([{ takenAt: '1975-01-01' }]);
+});

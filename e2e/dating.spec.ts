@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, signIn, test, type Api } from './support';
+import { expect, jpegFile, pickPhotos, signIn, test, type Api } from './support';
 import { addMany, gridOrder, tile, typeDate } from './support/grid';
 
 const scanned = { fileDate: { date: '2020-04-05', precision: 'day', source: 'scanned' } } as const;
@@ -94,6 +94,7 @@ test('a run dates the next print in one tap, and applies nothing unasked', async
 
   await page.getByTestId('undo-dates').click();
   await expect(page.getByText('4 of 4')).toBeVisible();
+  await expect(page.getByTestId('suggestion-previous')).toContainText('June 1965');
   await expect.poll(async () => (await storedDates(api))[3]).toBeNull();
 });
 
@@ -150,4 +151,47 @@ test('a date set on another device stays until the person chooses theirs', async
   await page.getByRole('button', { name: 'Change to 1975' }).click();
   await expect.poll(() => storedDates(api)).toEqual(['1975-01-01 year']);
   await expect(page.getByTestId('date-conflict')).toBeHidden();
+});
+
+test('one date for many says what it replaces, and spares a date that arrives meanwhile', async ({
+  page,
+  account,
+  api,
+}) => {
+  const prints = await addMany(api, 3, (index) => ({
+    ...scanned,
+    ...(index === 0 && { takenAt: '2020-04-30', takenAtPrecision: 'day' }),
+  }));
+  await signIn(page, account);
+  await tapAll(page, ['select-month-2020-04', 'set-date']);
+  await expect(page.getByText('This replaces a date that you set on 1 photo.')).toBeVisible();
+
+  const corrected = { takenAt: '1980-01-01', takenAtPrecision: 'year' };
+  await api.call('PATCH', `/photos/${prints[2]!.id}`, corrected);
+  await page.context().setOffline(true);
+  await page.getByTestId('offline-banner').waitFor();
+  await page.context().setOffline(false);
+  await expect.poll(() => gridOrder(page)).toContain('1980');
+
+  await tapAll(page, ['decade-1970', 'year-1972', 'date-done']);
+  await expect(page.getByTestId('needs-attention')).toBeVisible();
+  await expect
+    .poll(() => storedDates(api))
+    .toEqual(['1972-01-01 year', '1972-01-01 year', '1980-01-01 year']);
+});
+
+test('the import’s summary gives one date to the photos that need one', async ({
+  page,
+  account,
+  api,
+}) => {
+  await signIn(page, account);
+  await pickPhotos(page, [
+    await jpegFile('print-a.jpg'),
+    await jpegFile('print-b.jpg'),
+    await jpegFile('camera.jpg', { taken: '2015-03-02' }),
+  ]);
+  await tapAll(page, ['set-one-date', 'decade-1960', 'year-1965', 'date-done']);
+  await expect(page.getByTestId('import-summary').getByRole('status')).toHaveText('3 added');
+  await expect.poll(() => storedDates(api)).toEqual(['1965-01-01 year', '1965-01-01 year', null]);
 });

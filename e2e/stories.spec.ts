@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, jpegFile, pickPhotos, signIn, test, type Api } from './support';
+import { enlargeText } from './support/text-size';
 
 const field = (page: Page) => page.getByTestId('story-input');
 const status = (page: Page) => page.getByTestId('story-status');
@@ -217,10 +218,9 @@ test('stories read in time order, and are found offline in either script', async
 test('Bangla is not clipped at twice the size', async ({ page, account, api }) => {
   const story = 'মুক্তিযুদ্ধের স্মৃতি, চাঁদপুর';
   const { id } = await api.addPhoto({ story });
+  await enlargeText(page, 2);
   await signIn(page, account);
   await openPhoto(page, id);
-  // A browser at 200% lays the page out in half the width.
-  await page.setViewportSize({ width: 195, height: 422 });
 
   const fit = async (element: HTMLElement) => {
     const { fontSize, fontFamily, lineHeight } = getComputedStyle(element);
@@ -230,16 +230,55 @@ test('Bangla is not clipped at twice the size', async ({ page, account, api }) =
     await document.fonts.load(pen.font, text);
     const ink = pen.measureText(text);
     return {
+      fontSize,
       marksFitLine:
         ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent <= parseFloat(lineHeight),
       linesFitBox: element.scrollHeight <= element.clientHeight,
       boxFitsScreen: element.getBoundingClientRect().right <= innerWidth,
     };
   };
-  const whole = { marksFitLine: true, linesFitBox: true, boxFitsScreen: true };
+  const whole = { fontSize: '38px', marksFitLine: true, linesFitBox: true, boxFitsScreen: true };
   await expect.poll(() => field(page).evaluate(fit)).toEqual(whole);
   await page.getByTestId('back').click();
   await page.getByTestId('show-stories').click();
   const printed = page.getByTestId('story-page').getByText(story);
   await expect.poll(() => printed.evaluate(fit)).toEqual(whole);
+});
+
+test('a draft is marked in the grid, and counted before a delete', async ({
+  page,
+  account,
+  api,
+}) => {
+  const [{ id }] = [await api.addPhoto(), await api.addPhoto()];
+  const tile = page.getByTestId(`photo-tile-${id}`);
+  await signIn(page, account);
+  await openPhoto(page, id);
+  await field(page).fill('Half a memory');
+  await page.getByTestId('back').click();
+  await expect(tile).toHaveAccessibleName(/has a draft/);
+
+  for (const step of ['select-photos', 'select-all', 'delete-selected'])
+    await page.getByTestId(step).click();
+  await expect(page.getByText('1 story will be lost.')).toBeVisible();
+
+  for (const step of ['confirm-cancel', 'stop-selecting', 'open-draft', 'save-photo', 'back'])
+    await page.getByTestId(step).click();
+  await expect(tile).toHaveAccessibleName(/has a story/);
+  await expect(page.getByTestId('open-draft')).toBeHidden();
+});
+
+test('a failed photo says why, and its story outlives its removal', async ({ page, account }) => {
+  const file = await jpegFile('cut.jpg');
+  await signIn(page, account);
+  await pickPhotos(page, [{ ...file, buffer: file.buffer.subarray(0, 60) }]);
+  await page.getByRole('button', { name: /upload failed/ }).click();
+  await expect(page.getByTestId('upload-failed')).toContainText('Its file may be damaged.');
+  await save(page, 'The only record', 'Saved on this phone');
+
+  await page.getByTestId('back').click();
+  await page.getByTestId('import-progress').click();
+  await page.getByRole('button', { name: 'Remove' }).click();
+  await page.getByTestId('show-stranded').click();
+  await expect(page.getByTestId('stranded-text')).toContainText('never uploadedThe only record');
 });

@@ -199,6 +199,13 @@ test('a large library: years, scrubber, a steady position and few mounted tiles'
     await expect.poll(anchorTop).toBe(top);
   });
 
+  await test.step('nor the stories', async () => {
+    await page.getByTestId('show-stories').click();
+    await expect(anchor).toBeHidden();
+    await page.getByTestId('show-photos').click();
+    await expect.poll(anchorTop).toBe(top);
+  });
+
   await test.step('the scrubber reaches the oldest month', async () => {
     await expect(async () => {
       await page.mouse.up();

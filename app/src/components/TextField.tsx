@@ -35,6 +35,7 @@ export function TextField({
   const { lineHeight, ...face } = typeStyle(
     'reading',
     scriptOf(props.value || props.placeholder || ''),
+    { mostScale: props.maxFontSizeMultiplier },
   );
 
   return (

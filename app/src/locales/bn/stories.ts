@@ -60,7 +60,7 @@ export const stories: typeof english = {
     open: 'ছবিটি খুলুন: {{date}}',
   },
   search: {
-    placeholder: 'নাম, জায়গা বা তারিখ খুঁজুন',
+    placeholder: 'গল্প খুঁজুন',
     label: 'গল্প, তারিখ বা ফাইলের নাম খুঁজুন',
     clear: 'খোঁজার লেখা মুছুন',
     found: '{{total}}টি ছবি পাওয়া গেছে',

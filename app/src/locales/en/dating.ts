@@ -7,7 +7,7 @@ export const dating = {
   replacesSet_one: 'This replaces a date that you set on {{count}} photo.',
   replacesSet_other: 'This replaces the dates that you set on {{count}} photos.',
   type: 'Type it, or choose below',
-  typeExample: 'June 1985 or 16/12/1971',
+  typeExample: 'Such as June 1985',
   unreadable: 'No date recognised yet. Try “1970”, “June 1985” or “16/12/1971”.',
   ambiguous: 'That can be read two ways. Which do you mean?',
   banglaCalendar: 'That looks like a year of the Bangla calendar. Add 593 for the common year.',

@@ -58,7 +58,7 @@ export const stories = {
     open: 'Open the photo of {{date}}',
   },
   search: {
-    placeholder: 'Search names, places, dates',
+    placeholder: 'Search stories',
     label: 'Search stories, dates and file names',
     clear: 'Clear search',
     found: 'Photos found: {{total}}',

@@ -46,7 +46,7 @@ export function DatePrompt({ photo, previous, onDate, onSkip }: Props): ReactEle
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.prompt}>
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
           {t('dating.when')}
         </Text>
         {offers.map(({ name, why, date }) => (

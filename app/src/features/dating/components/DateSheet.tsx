@@ -106,6 +106,7 @@ export function DateSheet(props: Props): ReactElement {
           setRefusal(null);
         }}
         onSubmitEditing={finish}
+        maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         returnKeyType="done"
         testID="date-text"

@@ -37,6 +37,7 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
           onChangeText={setQuery}
           onFocus={() => setWasFocused(true)}
           autoCapitalize="none"
+          maxFontSizeMultiplier={1.5}
           autoCorrect={false}
           enterKeyHint="search"
           trailing={

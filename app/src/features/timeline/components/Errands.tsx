@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { Pinned } from '@/components/Pinned';
 import { refreshLibrary, useLibrary } from '@/features/library';
 import { useConnectivity } from '@/lib/connectivity';
 import { useErrorText } from '@/lib/error-text';
@@ -33,7 +34,7 @@ export function Errands({ onShowStories }: { onShowStories: () => void }): React
     if (photoId) navigation.navigate('Photo', { photoId });
   };
   return (
-    <View style={styles.errands}>
+    <Pinned style={styles.errands}>
       {undatedCount > 0 && (
         <Chip
           icon="calendar-outline"
@@ -69,7 +70,7 @@ export function Errands({ onShowStories }: { onShowStories: () => void }): React
       {failure && (
         <Chip icon="refresh" label={errorText(failure)} onPress={() => void refreshLibrary()} />
       )}
-    </View>
+    </Pinned>
   );
 }
 

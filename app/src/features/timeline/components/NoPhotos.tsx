@@ -21,7 +21,15 @@ export function NoPhotos({ top }: { top: ReactNode }): ReactElement {
   }
   if (status === 'open' && hasSynced) {
     const body = t('timeline.emptyHint');
-    return <EmptyPage top={top} icon="images-outline" title={t('timeline.empty')} body={body} />;
+    return (
+      <EmptyPage
+        top={top}
+        testID="no-photos"
+        icon="images-outline"
+        title={t('timeline.empty')}
+        body={body}
+      />
+    );
   }
   if (!refreshFailure) return <Loading label={t('timeline.loading')} />;
   return (
