@@ -74,7 +74,8 @@ const atOnce = { type: 'timing', duration: 0 } as const;
 export function NoticeHost(): ReactElement {
   const topOffset = useSafeAreaInsets().top + size.header;
   const animation = useReducedMotion() ? atOnce : undefined;
-  return <Toast config={config} topOffset={topOffset} animationConfig={animation} />;
+  // Without `type`, the library keeps a notice of its own off screen, in the keyboard's way.
+  return <Toast type="notice" config={config} topOffset={topOffset} animationConfig={animation} />;
 }
 
 const styles = StyleSheet.create({
