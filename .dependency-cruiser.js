@@ -11,7 +11,7 @@ const appLevels = [
 const serverLevels = [
   ['accounts'],
   ['photos'],
-  ['campfires', 'reflections', 'export'],
+  ['campfires', 'reflections', 'export', 'backup'],
   ['erasure'],
 ];
 
@@ -46,7 +46,9 @@ export default {
       path: '^app/src/(features|navigation)/',
     }),
     forbid('features-know-no-navigator', '^app/src/features/', { path: '^app/src/navigation/' }),
-    forbid('infra-knows-no-feature', '^server/src/infra/', { path: '^server/src/(features|cli)/' }),
+    forbid('infra-knows-no-feature', '^server/src/(infra|http)/', {
+      path: '^server/src/(features|cli)/',
+    }),
     ...featureRules('app', appLevels),
     ...featureRules('server', serverLevels),
   ],

@@ -2,7 +2,8 @@
 
 import { mkdir } from 'node:fs/promises';
 
-import { accountRoutes, requireSignIn } from './features/accounts/routes';
+import { accountRoutes } from './features/accounts/routes';
+import { requireSignIn } from './features/accounts/sessions';
 import { campfireRoutes } from './features/campfires/routes';
 import { eraseAccount } from './features/erasure/erase';
 import { erasureRoutes } from './features/erasure/routes';
@@ -56,7 +57,7 @@ export async function openServer({
     await db.destroy();
   });
 
-  requireSignIn(api, services);
+  requireSignIn(api, db);
   accountRoutes(api, services);
   photoRoutes(api, services);
   campfireRoutes(api, services);

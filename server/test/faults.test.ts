@@ -3,9 +3,10 @@ import { Agent, request } from 'node:http';
 import { connect, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { freshStorage, TestServer, uploadForm, useServer } from './harness';
+import { freshStorage, refusal, TestServer, uploadForm, useServer } from './harness';
 import { startProcesses } from './processes';
 
 const server = useServer();
@@ -106,6 +107,23 @@ it('refuses an upload that goes silent, and keeps nothing of it', async () => {
   expect(await (await halfUpload(server.url, token)).status).toBe(408);
   expect(await server.files('media')).toEqual([]);
 });
+
+it.runIf(!process.env.TEST_DATABASE_URL)(
+  'says so when SQLite is full, and recovers with no restart',
+  async () => {
+    const { environment, dispose } = await freshStorage();
+    onTestFinished(dispose);
+    const full = await inProcess(environment);
+    const { addPhoto, edit } = await full.signUp();
+    const [{ id }, save] = [await addPhoto(), { story: 'মু'.repeat(5000), storyRevision: 0 }];
+    const allowPages = (count) =>
+      sql.raw(`pragma max_page_count = ${count}`).execute(full.services.db);
+    await allowPages(1);
+    expect(await edit(id, save)).toMatchObject(refusal(507, 'storage_full'));
+    await allowPages(1_000_000);
+    expect((await edit(id, save)).body.story).toBe(save.story);
+  },
+);
 
 /** A loopback relay to one of the test's own services, which can be cut and mended. */
 async function relayTo(address) {

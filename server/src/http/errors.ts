@@ -7,7 +7,8 @@ import { ZodError } from 'zod';
 import { Refusal } from '../infra/refusal';
 
 const OUT_OF_SPACE = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
-const OUT_OF_REACH = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|SQLITE_BUSY|57P0\d|08\d{3})$/;
+const OUT_OF_REACH =
+  /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|SQLITE_BUSY|57P0\d|08\d{3})$/;
 
 const isErrorCode = (text: string): text is ErrorCode => Object.hasOwn(errorStatus, text);
 

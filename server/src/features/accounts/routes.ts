@@ -9,7 +9,7 @@ import { googleSignIn } from './google';
 import { originOf, rememberDevice } from './origins';
 import { mailResetCode, resetPassword } from './password-reset';
 import { signIn, signUp } from './passwords';
-import { endSession, identifyCaller } from './sessions';
+import { endSession } from './sessions';
 import { activeUser, asUser, editProfile } from './users';
 
 /** A ceiling on hashing work for each address, with room for a whole mobile network behind one. */
@@ -17,15 +17,6 @@ const config = { isPublic: true, rateLimit: { max: 1200, timeWindow: 60_000 } };
 
 /** Asking for a code always takes this long, whether or not there is a letter to send. */
 const FORGOT_ANSWER_MS = 300;
-
-/** Runs before any body is read, on every route that does not call itself public. */
-export function requireSignIn(api: Api, { db }: Services): void {
-  api.decorateRequest('caller');
-  api.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.isPublic) return;
-    request.caller = await identifyCaller(db, request.headers.authorization);
-  });
-}
 
 export function accountRoutes(api: Api, services: Services): void {
   const { db, settings } = services;

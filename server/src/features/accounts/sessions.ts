@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { SignedIn } from '@family/core/contract';
 
-import type { Caller } from '../../http/api';
+import type { Api, Caller } from '../../http/api';
 import type { Db, UserRow } from '../../infra/database/tables';
 import { Refusal } from '../../infra/refusal';
 import { sha256 } from '../../infra/sha256';
@@ -25,7 +25,7 @@ export async function startSession(
   return { token, user: asUser(user), isNewUser };
 }
 
-export async function identifyCaller(db: Db, authorization = ''): Promise<Caller> {
+async function identifyCaller(db: Db, authorization = ''): Promise<Caller> {
   const tokenHash = sha256(/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
   const session = await db
     .selectFrom('sessions')
@@ -40,6 +40,15 @@ export async function identifyCaller(db: Db, authorization = ''): Promise<Caller
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
   throw erased ? accountDeleted() : new Refusal('unauthorized', 'Sign in first.');
+}
+
+/** Runs before any body is read, on every route that does not call itself public. */
+export function requireSignIn(api: Api, db: Db): void {
+  api.decorateRequest('caller');
+  api.addHook('onRequest', async (request) => {
+    if (request.is404 || request.routeOptions.config.isPublic) return;
+    request.caller = await identifyCaller(db, request.headers.authorization);
+  });
 }
 
 export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {

@@ -1,5 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { chmod, copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -79,9 +79,11 @@ async function load(archive: Db, folder: string, settings: Settings): Promise<nu
 /** Returns the number of photos restored. */
 export async function restore(settings: Settings, folder: string): Promise<number> {
   await verify(folder);
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   // Opening migrates an older format, so a copy is opened and the backup stays as it is.
-  const scratch = await mkdtemp(join(settings.DATA_DIR, 'restoring-'));
+  const scratch = join(settings.DATA_DIR, 'restoring');
+  // One that was killed has left its copy, with every story in it.
+  await rm(scratch, { recursive: true, force: true });
+  await mkdir(scratch, { recursive: true, mode: 0o700 });
   try {
     await copyFile(join(folder, SQLITE_FILE), join(scratch, SQLITE_FILE));
     await chmod(join(scratch, SQLITE_FILE), 0o600);

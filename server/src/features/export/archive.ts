@@ -3,19 +3,30 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 
-import type { Language } from '@family/core';
+import { isoDate, type Language } from '@family/core';
 import { withOwnTags } from '@family/core/with-own-tags';
 
+import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
 import { mediaKey } from '../photos/files';
 import { albumPage } from './album-page';
 import { libraryJson } from './library-json';
-import { archivePath, idsInTimeOrder, photoPages, type ExportedPhoto } from './library-pages';
+import { idsInTimeOrder, photoPages, type ExportedPhoto } from './library-pages';
 import { zipStream, type ZipEntry } from './zip-stream';
 
 const FILES_READ_AHEAD = 4;
+const NAME_CODE_POINTS = 40;
 
 const md5 = (bytes: Uint8Array): string => createHash('md5').update(bytes).digest('hex');
+
+/** `1985/06/007 Eid.jpg`. The number keeps the order, and keeps equal names apart. */
+function archivePath({ date, fileName }: ExportedPhoto, number: number, count: number): string {
+  const folder = date ? isoDate(date).split('-', 2).join('/') : 'undated';
+  const words = (fileName ?? '').replace(/\.\w{3,4}$/, '').replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ');
+  const stem = [...words.trim()].slice(0, NAME_CODE_POINTS).join('');
+  const position = String(number).padStart(String(count).length, '0');
+  return `${folder}/${`${position} ${stem}`.trim()}.jpg`;
+}
 
 async function* entriesOf(
   { db, media, now }: Services,
@@ -51,6 +62,15 @@ async function* entriesOf(
     path: 'photos.json',
     content: libraryJson(db, ownerId, pages(), new Date(now())),
   };
+}
+
+export async function imageBytes(db: Db, ownerId: string): Promise<number> {
+  const { bytes } = await db
+    .selectFrom('photos')
+    .select(({ fn }) => fn.sum<number | null>('fullBytes').as('bytes'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
 }
 
 export async function openArchive(

@@ -1,28 +1,18 @@
 /** A library in time order, a page at a time: its stories are never all in memory. */
 
-import { isoDate, placeOf, shownDate, type FileDate, type ShownDate } from '@family/core';
+import { placeOf, shownDate, type FileDate, type ShownDate } from '@family/core';
 import type { Photo } from '@family/core/contract';
 
 import type { Db } from '../../infra/database/tables';
 import { asPhoto } from '../photos/records';
 
 const PAGE_SIZE = 100;
-const NAME_CODE_POINTS = 40;
 
 export interface ExportedPhoto extends Photo {
   /** Null for a photo that has only the day it was added. */
   date: ShownDate | null;
   /** Where its JPEG is in the archive. Null when the server has lost the file. */
   file: string | null;
-}
-
-export async function imageBytes(db: Db, ownerId: string): Promise<number> {
-  const { bytes } = await db
-    .selectFrom('photos')
-    .select(({ fn }) => fn.sum<number | null>('fullBytes').as('bytes'))
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow();
-  return bytes ?? 0;
 }
 
 /** The ids, oldest photo first, with undated ones last. */
@@ -75,17 +65,4 @@ export async function* photoPages(
       };
     });
   }
-}
-
-/** `1985/06/007 Eid.jpg`. The number keeps the order, and keeps equal names apart. */
-export function archivePath(
-  { date, fileName }: ExportedPhoto,
-  number: number,
-  count: number,
-): string {
-  const folder = date ? isoDate(date).split('-', 2).join('/') : 'undated';
-  const words = (fileName ?? '').replace(/\.\w{3,4}$/, '').replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ');
-  const stem = [...words.trim()].slice(0, NAME_CODE_POINTS).join('');
-  const position = String(number).padStart(String(count).length, '0');
-  return `${folder}/${`${position} ${stem}`.trim()}.jpg`;
 }

@@ -5,8 +5,7 @@ import { z } from 'zod';
 
 import type { Api } from '../../http/api';
 import type { Services } from '../../infra/services';
-import { openArchive } from './archive';
-import { imageBytes } from './library-pages';
+import { imageBytes, openArchive } from './archive';
 import { issueTicket, redeemTicket } from './tickets';
 
 /** A HEAD request would use up a ticket, or build a whole archive for nobody. */

@@ -9,8 +9,7 @@ import type {
 } from '@family/core/contract';
 import sharp from 'sharp';
 
-import type { ReflectionRow } from '../../infra/database/reflection-tables';
-import { flag, type Db } from '../../infra/database/tables';
+import { flag, type Db, type ReflectionRow } from '../../infra/database/tables';
 import type { Model } from '../../infra/model/client';
 import { Refusal } from '../../infra/refusal';
 import type { Services } from '../../infra/services';

@@ -30,6 +30,8 @@ function reusingStatements(database: Sqlite.Database): SqliteDatabase {
   return {
     close: () => database.close(),
     prepare(query) {
+      // A full disk has rolled back already, and the error of doing it again would hide that one.
+      if (query === 'rollback' && !database.inTransaction) return database.prepare('select 1');
       const known = statements.get(query);
       if (known && !known.busy) return known;
       const statement = database.prepare(query);

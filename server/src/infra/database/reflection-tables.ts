@@ -1,26 +1,7 @@
-import type { Persona } from '@family/core';
-import type { SchemaModule } from 'kysely';
-
 import { key, ofUser, required } from './columns';
+import type { Db } from './tables';
 
-export interface ReflectionRow {
-  id: string;
-  userId: string;
-  photoId: string;
-  persona: Persona;
-  text: string;
-  localDate: string;
-  createdAt: number;
-  isSample: 0 | 1;
-}
-
-export interface ReflectionTables {
-  reflections: ReflectionRow;
-  /** One row for each user: the latest day on which they had a reflection. */
-  dailyQuotas: { userId: string; localDate: string; used: number };
-}
-
-export async function createReflectionTables(schema: SchemaModule): Promise<void> {
+export async function createReflectionTables({ schema }: Db): Promise<void> {
   await schema
     .createTable('reflections')
     .addColumn('id', 'text', key)

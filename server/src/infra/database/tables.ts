@@ -1,9 +1,7 @@
 /** Only types that SQLite and PostgreSQL treat alike: text, 0/1 flags, and instants in milliseconds. */
 
-import type { EntryKind, Precision, SubjectType } from '@family/core';
+import type { EntryKind, Persona, Precision, SubjectType } from '@family/core';
 import type { Kysely } from 'kysely';
-
-import type { ReflectionTables } from './reflection-tables';
 
 export type Flag = 0 | 1;
 
@@ -93,6 +91,17 @@ export interface EntryRow {
   editedAt: number | null;
 }
 
+export interface ReflectionRow {
+  id: string;
+  userId: string;
+  photoId: string;
+  persona: Persona;
+  text: string;
+  localDate: string;
+  createdAt: number;
+  isSample: Flag;
+}
+
 export type JobKind = 'remove_files' | 'erase_account';
 
 export interface JobRow {
@@ -102,7 +111,7 @@ export interface JobRow {
   claims: number;
 }
 
-export interface Tables extends ReflectionTables {
+export interface Tables {
   installation: { formatVersion: number; epoch: string };
   users: UserRow;
   sessions: { tokenHash: string; userId: string; revoked: Flag; createdAt: number };
@@ -119,6 +128,9 @@ export interface Tables extends ReflectionTables {
   campfires: CampfireRow;
   memberships: { campfireId: string; userId: string; joinedAt: number };
   entries: EntryRow;
+  reflections: ReflectionRow;
+  /** One row for each user: the latest day on which they had a reflection. */
+  dailyQuotas: { userId: string; localDate: string; used: number };
   jobs: JobRow;
   /** While one has not run out, no job starts. */
   jobHolds: { id: string; expiresAt: number };
