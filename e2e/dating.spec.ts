@@ -15,6 +15,14 @@ async function storedDates(api: Api) {
   return photos.map(({ takenAt, takenAtPrecision }) => takenAt && `${takenAt} ${takenAtPrecision}`);
 }
 
+/** Another device sets 1980, and this one hears of it on reconnecting. */
+async function dateElsewhere(page: Page, api: Api, { id }: { id: string }) {
+  await page.context().setOffline(true);
+  await page.getByTestId('offline-banner').waitFor();
+  await api.call('PATCH', `/photos/${id}`, { takenAt: '1980-01-01', takenAtPrecision: 'year' });
+  await page.context().setOffline(false);
+}
+
 test('40 prints are dated in 5 taps, offline, and Undo restores each', async ({
   page,
   account,
@@ -138,11 +146,11 @@ test('a date set on another device stays until the person chooses theirs', async
   const print = await api.addPhoto(scanned);
   await signIn(page, account);
   await tile(page, print).click();
+  await page.getByTestId('date-field').click();
+  await dateElsewhere(page, api, print);
+  await expect(page.getByTestId('date-field')).toContainText('1980');
+  await tapAll(page, ['decade-1970', 'year-1974', 'date-done']);
   await typeDate(page, '1975');
-  await api.call('PATCH', `/photos/${print.id}`, {
-    takenAt: '1980-01-01',
-    takenAtPrecision: 'year',
-  });
   await page.getByTestId('save-photo').click();
 
   await expect(page.getByRole('button', { name: 'Keep 1980' })).toBeVisible();
@@ -166,11 +174,7 @@ test('one date for many says what it replaces, and spares a date that arrives me
   await tapAll(page, ['select-month-2020-04', 'set-date']);
   await expect(page.getByText('This replaces a date that you set on 1 photo.')).toBeVisible();
 
-  const corrected = { takenAt: '1980-01-01', takenAtPrecision: 'year' };
-  await api.call('PATCH', `/photos/${prints[2]!.id}`, corrected);
-  await page.context().setOffline(true);
-  await page.getByTestId('offline-banner').waitFor();
-  await page.context().setOffline(false);
+  await dateElsewhere(page, api, prints[2]!);
   await expect.poll(() => gridOrder(page)).toContain('1980');
 
   await tapAll(page, ['decade-1970', 'year-1972', 'date-done']);

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Photo } from '@family/core/contract';
 import { unzipSync } from 'fflate';
 
-import { createAccount, expect, pickPhotos, signIn, test } from './support';
+import { createAccount, expect, makeJpeg, pickPhotos, signIn, test } from './support';
 
 const remembered = (photos: Photo[]) =>
   photos
@@ -58,6 +58,35 @@ test('exported photos give a new account every story and date', async ({
   await expect
     .poll(async () => remembered(await heir.api.photos()))
     .toEqual(remembered(await api.photos()));
+});
+
+test('the printed album keeps each year on the page of its photo', async ({
+  page,
+  api,
+  server,
+}) => {
+  for (const year of [1970, 1971, 1972, 1973])
+    await api.addPhoto({ takenAt: `${year}-01-01`, takenAtPrecision: 'year' });
+  const { url } = await api.call<{ url: string }>('POST', '/export/tickets', { language: 'en' });
+  const files = unzipSync(new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()));
+  const [, album] = Object.entries(files).find(([path]) => path.endsWith('.html'))!;
+  await page.route('**/album', (route) =>
+    route.fulfill({ contentType: 'text/html', body: Buffer.from(album) }),
+  );
+  await page.route('**/*.jpg', async (route) => route.fulfill({ body: await makeJpeg() }));
+  await page.goto('/album');
+
+  // Columns the size of an A4 page's printed area break as its pages do.
+  await page.emulateMedia({ media: 'print' });
+  await page.addStyleTag({
+    content: 'main { width: 174mm; height: 261mm; columns: 174mm; column-fill: auto }',
+  });
+  const sheetsOf = (selector: string) =>
+    page.locator(selector).evaluateAll((all) => all.map((one) => one.getBoundingClientRect().x));
+  const sheets = await sheetsOf('img');
+  expect(new Set(sheets).size).toBe(2);
+  expect(await sheetsOf('h2')).toEqual(sheets);
+  expect(await sheetsOf('figcaption')).toEqual(sheets);
 });
 
 test('export warns first that a draft is left out', async ({ page, account, api }) => {

@@ -60,7 +60,7 @@ export const stories: typeof english = {
     open: 'ছবিটি খুলুন: {{date}}',
   },
   search: {
-    placeholder: 'গল্প খুঁজুন',
+    placeholder: 'গল্প বা তারিখ খুঁজুন',
     label: 'গল্প, তারিখ বা ফাইলের নাম খুঁজুন',
     clear: 'খোঁজার লেখা মুছুন',
     found: '{{total}}টি ছবি পাওয়া গেছে',

@@ -58,7 +58,7 @@ export const stories = {
     open: 'Open the photo of {{date}}',
   },
   search: {
-    placeholder: 'Search stories',
+    placeholder: 'Find a word or date',
     label: 'Search stories, dates and file names',
     clear: 'Clear search',
     found: 'Photos found: {{total}}',

@@ -29,7 +29,8 @@ export function DateField({ photo, draft }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const [isChoosing, setChoosing] = useState(false);
+  // The draft as it was on opening: a date that arrives behind the sheet has not been seen.
+  const [opened, setOpened] = useState<DateDraft | null>(null);
   const { source, date, precision } = shownDate({ ...photo, ...asTakenAt(draft.date) });
   const shown = { date, precision };
   const isGuess = photo.needsDate && source !== 'added' && !draft.isDirty;
@@ -39,7 +40,7 @@ export function DateField({ photo, draft }: Props): ReactElement {
     <View style={styles.field}>
       <Touchable
         aria-label={`${t('dating.change', { date: format.date(shown) })}. ${origin}`}
-        onPress={() => setChoosing(true)}
+        onPress={() => setOpened(draft)}
         style={styles.row}
         testID="date-field"
       >
@@ -64,13 +65,13 @@ export function DateField({ photo, draft }: Props): ReactElement {
         />
       )}
       <DateClash photo={photo} />
-      {isChoosing && (
+      {opened && (
         <DateSheet
           title={t('dating.when')}
           initial={draft.date ?? (photo.needsDate ? null : shown)}
-          onDone={draft.choose}
-          onClear={draft.date ? () => draft.choose(null) : undefined}
-          onClose={() => setChoosing(false)}
+          onDone={opened.choose}
+          onClear={opened.date ? () => opened.choose(null) : undefined}
+          onClose={() => setOpened(null)}
         />
       )}
     </View>

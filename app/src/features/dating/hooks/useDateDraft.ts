@@ -40,7 +40,9 @@ export function useDateDraft(photo: LibraryPhoto): DateDraft {
     problem,
     choose(date) {
       setProblem(null);
-      setChosen(isSameDate(date, stored) ? null : { date, replaces: stored });
+      // An unsaved date hides the stored one, so what was seen before it still counts.
+      const replaces = chosen ? chosen.replaces : stored;
+      setChosen(isSameDate(date, replaces) ? null : { date, replaces });
     },
     async save() {
       if (!chosen) return 'saved';

@@ -120,6 +120,7 @@ export function PhotoDetail(props: Props): ReactElement {
             photo={photo}
             neighbours={neighbours}
             isEnlarged={isEnlarged}
+            isTyping={isTyping}
             onToggleSize={() => (isTyping ? Keyboard.dismiss() : onEnlarge(!isEnlarged))}
             onShow={(photoId) => void leaveBy(() => onShow(photoId))}
           />

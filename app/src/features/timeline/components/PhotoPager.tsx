@@ -15,13 +15,15 @@ interface Props {
   photo: LibraryPhoto;
   neighbours: Neighbours;
   isEnlarged: boolean;
+  /** The keyboard leaves the picture little room, so the buttons give way. */
+  isTyping: boolean;
   onToggleSize: () => void;
   onShow: (photoId: string) => void;
 }
 
 /** The picture, and three ways to its neighbours: a swipe, buttons and arrow keys. */
 export function PhotoPager(props: Props): ReactElement {
-  const { photo, neighbours, isEnlarged, onToggleSize, onShow } = props;
+  const { photo, neighbours, isEnlarged, isTyping, onToggleSize, onShow } = props;
   const { t } = useTranslation();
   const isFocused = useIsFocused();
 
@@ -35,7 +37,7 @@ export function PhotoPager(props: Props): ReactElement {
   return (
     <>
       <ZoomablePhoto photo={photo} onTap={onToggleSize} onSwipe={move} />
-      <View style={styles.controls}>
+      <View style={[styles.controls, isTyping && styles.hidden]}>
         <IconButton
           icon="arrow-back"
           label={t('timeline.previous')}
@@ -63,4 +65,5 @@ export function PhotoPager(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.sm, flexDirection: 'row', justifyContent: 'space-between' },
+  hidden: { display: 'none' },
 });
