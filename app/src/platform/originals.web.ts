@@ -21,6 +21,7 @@ export const openOriginals: typeof Phone.openOriginals = (accountId) => {
   const held = new Map<string, File>();
   const uncopied = new Set<string>();
 
+  /** Given last first: the files that are shrunk last need a copy the longest. */
   async function keepCopies(photoIds: readonly string[]): Promise<void> {
     let room = COPIES_PER_PICK_BYTES;
     for (const photoId of photoIds) {
@@ -36,7 +37,7 @@ export const openOriginals: typeof Phone.openOriginals = (accountId) => {
       for (const { photoId, file } of picks) if (file) held.set(photoId, file);
       for (const { photoId } of picks) uncopied.add(photoId);
       // Without a copy the import still runs, for as long as this tab stays open.
-      keepCopies(picks.map(({ photoId }) => photoId)).catch(() => undefined);
+      keepCopies(picks.map(({ photoId }) => photoId).reverse()).catch(() => undefined);
     },
     whenAbandoned: async ({ tab }) => tab && whenClosed(tab),
     async open(photoId, _source, step) {

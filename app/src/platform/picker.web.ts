@@ -2,12 +2,13 @@ import type * as Phone from './picker';
 import type { Picked } from './picking.types';
 import { tabId } from './tab.web';
 
+/** `file.size` is left for later: it waits on the disk, for each file of the pick. */
 function pickedFrom(file: File, path: string): Picked {
   return {
     file,
     fileName: file.name,
     albumName: path.split('/').at(-2) || null,
-    source: { tab: { id: tabId, pickedAt: Date.now() }, byteCount: file.size },
+    source: { tab: { id: tabId, pickedAt: Date.now() } },
   };
 }
 

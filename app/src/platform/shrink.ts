@@ -9,6 +9,9 @@ import type { ImageFormat, Shrunk } from './picking.types';
 /** A cheap phone has memory for one decoded photo. */
 export const SHRINKS_AT_ONCE: number = 1;
 
+/** A browser fetches its shrinker here. A phone has it built in. */
+export const prepareShrinking = (): void => undefined;
+
 type Shrink = (image: string | Blob, format: ImageFormat) => Promise<Shrunk>;
 
 export const shrink: Shrink = async (image) => {

@@ -5,6 +5,7 @@ import { useConnectivity } from '@/lib/connectivity';
 import { openOriginals } from '@/platform/originals';
 import { takeLatePick } from '@/platform/picker';
 import type { Picked } from '@/platform/picking.types';
+import { prepareShrinking } from '@/platform/shrink';
 import { loadTagReader } from '@/platform/tag-reader';
 
 import { startImporter, type Importer } from './pipeline/importer';
@@ -57,6 +58,7 @@ function onLibraryOpen(): void {
   takeLatePick().then(importPicked, () => undefined);
   // Fetched ahead, so that a browser that then goes offline still gives tiles.
   loadTagReader().catch(() => undefined);
+  prepareShrinking();
 }
 
 /** Call once, at the app's root. Returns what stops it. */

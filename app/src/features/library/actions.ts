@@ -9,7 +9,7 @@ import { followTwin, moveWork } from './outbox/departures';
 import * as edits from './outbox/edits';
 import * as uploads from './outbox/uploads';
 import { drop, putDraft } from './store/tables';
-import type { Draft, LibraryPhoto, PickedPhoto, StoryBase } from './types';
+import type { Draft, LibraryPhoto, PickedPhoto, StoryBase, Upload } from './types';
 
 async function change(transition: Transition): Promise<boolean> {
   return (await currentLibrary()?.change(transition)) ?? false;
@@ -55,6 +55,8 @@ export const discardDrafts = (draftIds: readonly string[]): Promise<boolean> =>
 export const saveStory = (save: edits.StorySave): Promise<boolean> =>
   change((tables, stamp) => edits.saveStory(tables, stamp, save));
 
+export const currentUploads = (): Upload[] => currentLibrary()?.uploads() ?? [];
+
 export const addUploads = (picked: readonly PickedPhoto[]): Promise<boolean> =>
   change((_, stamp) =>
     uploads.addUploads(stamp, picked, { addedAt: new Date().toISOString(), addedOn: today() }),
@@ -77,8 +79,9 @@ export async function stageUpload(
   const library = currentLibrary();
   await library?.staged.keep(photoId, image);
   return (
-    (await library?.change((tables) => uploads.updateUpload(tables, photoId, { staged: size }))) ??
-    false
+    (await library?.progress((tables) =>
+      uploads.updateUpload(tables, photoId, { staged: size }),
+    )) ?? false
   );
 }
 

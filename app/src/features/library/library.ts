@@ -12,6 +12,7 @@ import {
   applyWrites,
   emptyTables,
   RECORDS_FORMAT,
+  uploadsOf,
   type Stamp,
   type Tables,
   type Write,
@@ -19,6 +20,7 @@ import {
 import { firstScreenOf } from './store/timeline';
 import { pullFeed } from './sync/pull-feed';
 import { createSender } from './sync/sender';
+import type { Upload } from './types';
 
 export interface LibraryParts {
   records: Records;
@@ -42,13 +44,17 @@ export interface Library {
   readonly opened: Promise<void>;
   /** Shows a transition's writes at once, and resolves to whether the device stored them. */
   change(transition: Transition): Promise<boolean>;
+  /** The same for work that nobody waits to see, which is shown with the next redraw. */
+  progress(transition: Transition): Promise<boolean>;
+  /** As they are now, which is ahead of what is published. */
+  uploads(): Upload[];
   refresh(): Promise<void>;
   permit(permits: Partial<Permits>): void;
   close(): Promise<void>;
 }
 
-/** Syncing redraws the grid at most this often. */
-const PUBLISH_PAUSE_MS = 60;
+/** Syncing and importing redraw the grid at most this often. */
+const PUBLISH_PAUSE_MS = 250;
 const FIRST_SCREEN_PAUSE_MS = 1000;
 const REFRESH_RETRY_MS = 15_000;
 
@@ -66,6 +72,7 @@ export function createLibrary({
   const timers = new Map<() => unknown, ReturnType<typeof setTimeout>>();
   let phase: 'opening' | 'open' | 'closed' = 'opening';
   let lastOrder = 0;
+  let shownAt = -Infinity;
   let lastRefresh = Promise.resolve();
   let heardWhileOpening: Write[] = [];
 
@@ -86,7 +93,7 @@ export function createLibrary({
       (lane === 'text' || permits.uploadsAllowed),
     onTravel(photoId) {
       publisher.touchPhoto(photoId);
-      later(show, PUBLISH_PAUSE_MS);
+      showSoon();
     },
     onStall: (stall) => publish({ stall }),
   });
@@ -104,10 +111,17 @@ export function createLibrary({
       timers.delete(task);
       task();
     };
-    timers.set(task, setTimeout(run, delayMs));
+    timers.set(task, setTimeout(run, Math.max(0, delayMs)));
+  }
+
+  function showSoon(): void {
+    later(show, shownAt + PUBLISH_PAUSE_MS - performance.now());
   }
 
   function show(): void {
+    clearTimeout(timers.get(show));
+    timers.delete(show);
+    shownAt = performance.now();
     const before = publisher.timeline();
     publish({ ...publisher.collect(sender.busyPhotoIds), status: 'open' });
     if (publisher.timeline() !== before) later(keepFirstScreen, FIRST_SCREEN_PAUSE_MS);
@@ -122,7 +136,7 @@ export function createLibrary({
   function apply(writes: readonly Write[]): void {
     publisher.expect(writes);
     applyWrites(tables, writes);
-    later(show, PUBLISH_PAUSE_MS);
+    showSoon();
   }
 
   async function commit(writes: readonly Write[]): Promise<boolean> {
@@ -198,6 +212,8 @@ export function createLibrary({
       show();
       return stored;
     },
+    progress: (transition) => commit(transition(tables, stamp)),
+    uploads: () => uploadsOf(tables),
     permit(changed) {
       Object.assign(permits, changed);
       publish({ isSender: permits.isSender });

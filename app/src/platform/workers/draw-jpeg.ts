@@ -4,6 +4,8 @@ export interface ShrinkJob {
   file: Blob;
   edge: number;
   quality: number;
+  /** An EXIF orientation that the decoder does not apply. */
+  orientation?: number;
 }
 
 const isSideways = (orientation: number): boolean => orientation >= 5;
@@ -19,10 +21,9 @@ function turn(pen: OffscreenCanvasRenderingContext2D, orientation: number): void
 }
 
 /** Closes the bitmap. Transparent parts come out white. */
-export async function drawJpeg(
+async function drawJpeg(
   bitmap: ImageBitmap,
-  { edge, quality }: ShrinkJob,
-  orientation = 1,
+  { edge, quality, orientation = 1 }: ShrinkJob,
 ): Promise<Shrunk> {
   const scale = Math.min(1, edge / Math.max(bitmap.width, bitmap.height));
   const fit = (side: number): number => Math.max(1, Math.round(side * scale));
@@ -42,4 +43,13 @@ export async function drawJpeg(
     // Frees the pixels now: the collector would let dozens of canvases pile up.
     canvas.width = 0;
   }
+}
+
+/** Makes this worker answer each job with its JPEG, or with why there is none. */
+export function serveShrinkJobs(decode: (file: Blob) => Promise<ImageBitmap>): void {
+  self.onmessage = ({ data: job }: MessageEvent<ShrinkJob>) =>
+    decode(job.file)
+      .then((bitmap) => drawJpeg(bitmap, job))
+      .catch((error: unknown) => new Error(String(error)))
+      .then((answer) => self.postMessage(answer));
 }

@@ -2,7 +2,7 @@
 
 import libheif from 'libheif-js/wasm-bundle';
 
-import { drawJpeg, type ShrinkJob } from './draw-jpeg';
+import { serveShrinkJobs } from './draw-jpeg';
 
 // One decoder frees its last file when given the next.
 const decoder = new libheif.HeifDecoder();
@@ -21,8 +21,4 @@ async function decode(file: Blob): Promise<ImageBitmap> {
   }
 }
 
-self.onmessage = ({ data: job }: MessageEvent<ShrinkJob>) =>
-  decode(job.file)
-    .then((bitmap) => drawJpeg(bitmap, job))
-    .catch(() => null)
-    .then((shrunk) => self.postMessage(shrunk));
+serveShrinkJobs(decode);

@@ -3,7 +3,14 @@
  * left to do, so a restart at any step carries on from there.
  */
 
-import { addUploads, stageUpload, updateUploads, useLibrary } from '@/features/library';
+import {
+  addUploads,
+  awaitedPhotoIds,
+  currentUploads,
+  stageUpload,
+  updateUploads,
+  useLibrary,
+} from '@/features/library';
 import type { Upload } from '@/features/library';
 import { newId } from '@/lib/ids';
 import { PartUnreachable } from '@/platform/part-unreachable';
@@ -21,7 +28,7 @@ export interface Importer {
 }
 
 /** Readings reach the grid in groups, so that it is not redrawn for every file. */
-const READING_GROUP_MS = 150;
+const READING_GROUP_MS = 250;
 const UNREACHABLE_PAUSE_MS = 3000;
 
 export function startImporter(originals: Originals): Importer {
@@ -33,16 +40,23 @@ export function startImporter(originals: Originals): Importer {
   let isStopped = false;
 
   const isWaiting = (photoId: string): boolean =>
-    !isStopped && useLibrary.getState().uploads.some((upload) => upload.photoId === photoId);
+    !isStopped && currentUploads().some((upload) => upload.photoId === photoId);
 
-  function nextFor(step: 'read' | 'shrink'): Upload | undefined {
-    const { uploads, isSender } = useLibrary.getState();
-    if (isStopped) return undefined;
-    return uploads.find(({ photoId, parked, staged, facts }) => {
+  function dueFor(step: 'read' | 'shrink'): Upload[] {
+    const { isSender } = useLibrary.getState();
+    if (isStopped) return [];
+    return currentUploads().filter(({ photoId, parked, staged, facts }) => {
       if (parked || staged || busyIds.has(photoId) || (facts ? 'shrink' : 'read') !== step)
         return false;
       return claims.get(photoId) === 'mine' || (isSender && claims.get(photoId) === 'abandoned');
     });
+  }
+
+  /** What a person is looking at comes first: a large pick takes many minutes to shrink. */
+  function nextToShrink(): Upload | undefined {
+    const due = dueFor('shrink');
+    const dueById = new Map(due.map((upload) => [upload.photoId, upload]));
+    return dueById.get(awaitedPhotoIds().find((id) => dueById.has(id)) ?? '') ?? due[0];
   }
 
   /** Offline is waiting: the upload stays as it is, and comes round again. */
@@ -53,25 +67,21 @@ export function startImporter(originals: Originals): Importer {
     }, UNREACHABLE_PAUSE_MS);
   }
 
-  async function readGroup(first: Upload): Promise<void> {
+  async function readGroup(unread: readonly Upload[]): Promise<void> {
     isReading = true;
     const group: ReadUpload[] = [];
     // A pick's first tile waits for no other file.
-    const hasTiles = useLibrary.getState().uploads.some(({ facts, parked }) => facts && !parked);
+    const hasTiles = currentUploads().some(({ facts, parked }) => facts && !parked);
     const endsAt = hasTiles ? Date.now() + READING_GROUP_MS : 0;
-    let upload: Upload | undefined = first;
     try {
-      while (upload) {
-        busyIds.add(upload.photoId);
+      for (const upload of unread) {
         group.push({ upload, reading: await readPick(upload, originals) });
-        upload = Date.now() < endsAt ? nextFor('read') : undefined;
+        if (isStopped || Date.now() >= endsAt) break;
       }
       if (!isStopped) await settleReadings(group);
     } catch {
       await new Promise((resolve) => setTimeout(resolve, UNREACHABLE_PAUSE_MS));
     }
-    if (upload) busyIds.delete(upload.photoId);
-    for (const read of group) busyIds.delete(read.upload.photoId);
     isReading = false;
     pump();
   }
@@ -106,13 +116,20 @@ export function startImporter(originals: Originals): Importer {
   }
 
   function pump(): void {
-    const unread = isReading ? undefined : nextFor('read');
-    if (unread) void readGroup(unread);
+    const unread = isReading ? [] : dueFor('read');
+    if (unread.length > 0) void readGroup(unread);
     while (freeShrinkers > 0 && !useImport.getState().isPaused) {
-      const unshrunk = nextFor('shrink');
+      const unshrunk = nextToShrink();
       if (!unshrunk) break;
       void prepare(unshrunk);
     }
+  }
+
+  async function takeUp(picks: Parameters<Originals['hold']>[0]): Promise<void> {
+    if (isStopped) return;
+    await originals.hold(picks);
+    for (const { photoId } of picks) claims.set(photoId, 'mine');
+    pump();
   }
 
   function followOutbox(uploads: readonly Upload[]): void {
@@ -146,11 +163,11 @@ export function startImporter(originals: Originals): Importer {
       const batchId = newId();
       const picks = picked.map((each) => ({ ...each, batchId, photoId: newId() }));
       for (const { photoId } of picks) claims.set(photoId, 'arriving');
-      await addUploads(picks.map(({ file, ...record }) => record));
-      if (isStopped) return;
-      await originals.hold(picks);
-      for (const { photoId } of picks) claims.set(photoId, 'mine');
-      pump();
+      const stored = addUploads(picks.map(({ file, ...record }) => record));
+      // The first tile does not wait until the whole pick is recorded and moved in.
+      const early = picks.slice(0, 1).filter(({ photoId }) => isWaiting(photoId));
+      await Promise.all([takeUp(early), stored]);
+      await takeUp(picks.slice(early.length));
     },
     stop() {
       isStopped = true;

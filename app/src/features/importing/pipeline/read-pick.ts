@@ -17,7 +17,7 @@ export interface ReadSource extends Source {
 
 export type Reading =
   | { kind: 'photo'; sourceHash: string; facts: UploadFacts; source: ReadSource }
-  | { kind: 'failed'; reason: ParkReason }
+  | { kind: 'failed'; reason: ParkReason; source: ReadSource }
   | { kind: 'skipped' };
 
 export const sourceOf = ({ source }: { source: unknown }): ReadSource => source as ReadSource;
@@ -28,10 +28,11 @@ async function read(
   { readFileFacts }: TagReader,
 ): Promise<Reading> {
   const { photoId, fileName } = upload;
-  const refuse = (reason: ParkReason): Reading =>
-    looksLikePhoto(fileName) ? { kind: 'failed', reason } : { kind: 'skipped' };
-
   const original = await originals.open(photoId, sourceOf(upload), 'read');
+  const source = { ...sourceOf(upload), ...(original && { byteCount: original.byteCount }) };
+  const refuse = (reason: ParkReason): Reading =>
+    looksLikePhoto(fileName) ? { kind: 'failed', reason, source } : { kind: 'skipped' };
+
   if (!original) return refuse('source_gone');
   if (original.byteCount > limits.pickedFileBytes) return refuse('file_too_large');
   const { bytes, sha256 } = await original.read();
@@ -40,11 +41,11 @@ async function read(
   // Checked before decoding: a small file can unpack into more memory than the device has.
   const size = imageDimensionsFromData(bytes);
   if (size && size.width * size.height > limits.pickedFilePixels)
-    return { kind: 'failed', reason: 'too_many_pixels' };
+    return { kind: 'failed', reason: 'too_many_pixels', source };
 
   const libraryTime = await original.libraryTime();
   const facts = readFileFacts({ bytes, fileName, libraryTime, today: today() });
-  return { kind: 'photo', sourceHash: sha256, facts, source: { ...sourceOf(upload), format } };
+  return { kind: 'photo', sourceHash: sha256, facts, source: { ...source, format } };
 }
 
 /** Rejects only when the tag reader cannot be fetched. */
@@ -52,5 +53,6 @@ export async function readPick(upload: Upload, originals: Originals): Promise<Re
   return read(upload, originals, await loadTagReader()).catch((error: unknown) => ({
     kind: 'failed',
     reason: reasonFor(error),
+    source: sourceOf(upload),
   }));
 }

@@ -12,17 +12,19 @@ import {
 import { countSkipped } from '../store/import-state';
 import { sourceOf, type Reading } from './read-pick';
 
+type PhotoReading = Extract<Reading, { kind: 'photo' }>;
+
 export interface ReadUpload {
   upload: Upload;
   reading: Reading;
 }
 
-/** One that failed before it was hashed is known by its name and size. */
-function isEarlierTry(failed: Upload, upload: Upload, sourceHash: string): boolean {
-  if (failed.sourceHash) return failed.sourceHash === sourceHash;
-  const [before, now] = [sourceOf(failed), sourceOf(upload)];
-  if (before.assetId) return before.assetId === now.assetId;
-  return failed.fileName === upload.fileName && before.byteCount === now.byteCount;
+/** One that failed before it was hashed is known by its place in the library, or its name and size. */
+function isEarlierTry(failed: Upload, { fileName }: Upload, now: PhotoReading): boolean {
+  if (failed.sourceHash) return failed.sourceHash === now.sourceHash;
+  const { assetId, byteCount } = sourceOf(failed);
+  if (assetId) return assetId === now.source.assetId;
+  return failed.fileName === fileName && byteCount === now.source.byteCount;
 }
 
 export async function settleReadings(group: readonly ReadUpload[]): Promise<void> {
@@ -42,14 +44,15 @@ export async function settleReadings(group: readonly ReadUpload[]): Promise<void
     const { photoId } = upload;
     if (!waitingIds.has(photoId)) continue;
     if (reading.kind === 'skipped') skippedIds.push(photoId);
-    else if (reading.kind === 'failed') steps.push({ photoId, parked: reading.reason });
+    else if (reading.kind === 'failed')
+      steps.push({ photoId, parked: reading.reason, source: reading.source });
     else {
       const { sourceHash, facts, source } = reading;
       const keptId = idByHash.get(sourceHash) ?? photoId;
       idByHash.set(sourceHash, keptId);
       if (keptId === photoId) steps.push({ photoId, sourceHash, facts, source });
       else followUps.push(() => finishAsDuplicate(photoId, keptId));
-      for (const earlier of failed.filter((each) => isEarlierTry(each, upload, sourceHash)))
+      for (const earlier of failed.filter((each) => isEarlierTry(each, upload, reading)))
         followUps.push(() => replaceUpload(earlier.photoId, keptId));
     }
   }

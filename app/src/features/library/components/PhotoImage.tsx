@@ -6,6 +6,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useServerImage } from '@/platform/server-images';
 
 import { currentLibrary } from '../open-library';
+import { awaitPicture } from '../store/awaited-pictures';
 import type { LibraryPhoto } from '../types';
 
 interface PhotoImageProps extends Omit<ImageProps, 'source'> {
@@ -34,7 +35,12 @@ export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): Rea
   const { id, remote } = photo;
   const path = size === 'thumb' ? remote?.thumbUrl : remote?.url;
   const thumbhash = remote?.thumbhash;
-  const staged = useStagedSource(id, !remote && photo.width > 0);
+  const isUnshrunk = !remote && photo.width === 0;
+  const staged = useStagedSource(id, !remote && !isUnshrunk);
+  useEffect(
+    () => (isUnshrunk ? awaitPicture(id, size === 'full') : undefined),
+    [id, size, isUnshrunk],
+  );
   const stored = useServerImage(path, size);
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
   const fit = size === 'thumb' ? 'cover' : 'contain';

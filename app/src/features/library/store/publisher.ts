@@ -1,7 +1,7 @@
 /** Turns the tables into what screens read, redoing only the parts that writes touched. */
 
 import type { LibraryState } from './library-state';
-import { byOrder, type Tables, type Write } from './tables';
+import { byOrder, uploadsOf, type Tables, type Write } from './tables';
 import { emptyTimeline, updateTimeline, type Timeline } from './timeline';
 
 export interface Publisher {
@@ -38,9 +38,7 @@ export function createPublisher(tables: Tables): Publisher {
       timeline = updateTimeline(timeline, tables, photoIds, sendingIds);
       const state: Partial<LibraryState> = { ...timeline, hasSynced: tables.marks.has('cursor') };
       if (touched.has('changes')) {
-        state.uploads = [...tables.changes.values()]
-          .filter((change) => change.kind === 'upload')
-          .sort(byOrder);
+        state.uploads = uploadsOf(tables);
         state.unsentEditCount = tables.changes.size - state.uploads.length;
       }
       if (touched.has('drafts')) state.drafts = [...tables.drafts.values()].sort(byOrder).reverse();

@@ -3,7 +3,7 @@
 import type { Section } from '@family/core';
 import type { Photo } from '@family/core/contract';
 
-import type { Change, Draft, LibraryPhoto, Receipt } from '../types';
+import type { Change, Draft, LibraryPhoto, Receipt, Upload } from '../types';
 
 export const RECORDS_FORMAT = 1;
 
@@ -66,6 +66,10 @@ export function changesByPhoto(tables: Tables): Map<string, Change[]> {
     else grouped.set(change.photoId, [change]);
   }
   return grouped;
+}
+
+export function uploadsOf(tables: Tables): Upload[] {
+  return [...tables.changes.values()].filter((change) => change.kind === 'upload').sort(byOrder);
 }
 
 export function changesOf(tables: Tables, photoId: string): Change[] {

@@ -12,6 +12,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { refreshLibrary, type LibraryPhoto } from '@/features/library';
 
@@ -58,10 +59,11 @@ export function PhotoGrid(props: Props): ReactElement {
     showSection: (index) => showRow(grid.headerRows[index] ?? 0),
   }));
 
-  const press = useCallback(
-    (photo: LibraryPhoto) => (selection.isActive ? selection.toggle([photo]) : onOpen(photo.id)),
-    [selection, onOpen],
+  // The selection is new whenever any photo changes, and must not redraw every tile for that.
+  const press = useLatestCallback((photo: LibraryPhoto) =>
+    selection.isActive ? selection.toggle([photo]) : onOpen(photo.id),
   );
+  const reach = useLatestCallback(selection.reach);
 
   const renderRow = useCallback(
     ({ item: row, target }: ListRenderItemInfo<Row>) => {
@@ -84,14 +86,14 @@ export function PhotoGrid(props: Props): ReactElement {
                 hasDraft={draftedIds.has(photo.id)}
                 isSelected={selection.isActive ? selection.ids.has(photo.id) : undefined}
                 onPress={press}
-                onLongPress={selection.reach}
+                onLongPress={reach}
               />
             );
           })}
         </View>
       );
     },
-    [top, selection, width, columns, press, draftedIds],
+    [top, selection, width, columns, press, reach, draftedIds],
   );
 
   return (
