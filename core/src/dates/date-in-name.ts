@@ -5,7 +5,7 @@ import { isCounter, withoutCameraCounters, withoutIds } from './name-noise';
 import { isOtherNumber } from './other-numbers';
 import { dateParts, dateProblem, partialDate, type PartialDate } from './partial-date';
 import type { FileDate } from './photo-date';
-import { stampSource } from './stamping-apps';
+import { couldBeStamp, stampSource } from './stamping-apps';
 import { leadingTime, localWallClock } from './wall-clock';
 
 const EXTENSION = /\.(?:jpe?g|jfif|png|webp|hei[cf])$/i;
@@ -20,6 +20,7 @@ const BOUND_BEFORE = /(?<![a-z])(?:before|after|pre|post)[ _-]$/;
 const BOUND_AFTER = /^[ -]?(?:সালের|এর|র)? (?:আগে|পরে?)(?:র|কার)?(?: |$)/;
 /** 2005-06 is a month where it leads a name, and elsewhere may be a school year. */
 const TWO_YEARS = /^(\d{4})-(\d\d)(?!\d)/;
+const ONLY_DIGITS = /^\d+$/;
 const JOINED_TIME = /^\d{8}(\d{6})/;
 
 function timeOf(key: string, { start, end }: DateMention): string | undefined {
@@ -46,9 +47,13 @@ function mentionedDate(key: string, mention: DateMention, today: string): FileDa
     const certain = certainPart(key, mention, date);
     return certain && { ...certain, source: 'name' };
   }
-  const source = stampSource(key) ?? 'name';
   const time = date.precision === 'day' && timeOf(key, mention);
-  return { ...date, ...(time && { time }), source };
+  // "Scan 16-12-1971" is a person's date, and IMG-19700101-WA0001 an unset clock's.
+  const isStamp =
+    time ||
+    mention.readings.some(couldBeStamp) ||
+    ONLY_DIGITS.test(key.slice(mention.start, mention.end));
+  return { ...date, ...(time && { time }), source: (isStamp && stampSource(key)) || 'name' };
 }
 
 function epochDate(key: string, today: string): FileDate[] {

@@ -19,6 +19,8 @@ const DAY_WORDS: [string, number][] = [
 
 const MONTH = `(?<!${LETTER})(?:${MONTH_WORD})(?!${LETTER})`;
 const NUMBER_STARTS = '(?<!\\d[-_./:]?)';
+/** Neither inside an id, nor the rest of a date that has its year already. */
+const DAY_STARTS = '(?<![a-z\\d]|\\d{4}[-_. ](?:\\d\\d?[-_. ]){0,2})';
 const NUMBER_ENDS = '(?![\\da-z]|[-./:]\\d)';
 
 const RESPELLINGS = (
@@ -34,9 +36,12 @@ const RESPELLINGS = (
     [`(?<!\\d)(\\d{4})([-_.])00\\2(?:00)(?!\\d)`, '$1'],
     [`(?<!\\d)(\\d{4})([-_.])(\\d\\d)\\2(?:00)(?!\\d)`, '$1-$3'],
     // Below 60, the last of three numbers could be a clock's seconds.
-    [`${NUMBER_STARTS}([0-3]?\\d([-./।])[0-3]?\\d\\2)(?=[6-9]\\d${NUMBER_ENDS})`, '$1 19'],
     [
-      `((?<![a-z\\d])\\d\\d?(?:st|nd|rd|th|শে|ই)?[ .-]?${MONTH}[ ,.-]{0,2})(?=${PAST_SHORT_YEAR}${NUMBER_ENDS})`,
+      `${DAY_STARTS}${NUMBER_STARTS}([0-3]?\\d([-./।])[0-3]?\\d\\2)(?=[6-9]\\d${NUMBER_ENDS})`,
+      '$1 19',
+    ],
+    [
+      `${DAY_STARTS}(\\d\\d?(?:st|nd|rd|th|শে|ই)?[ .-]?${MONTH}[ ,.-]{0,2})(?=${PAST_SHORT_YEAR}${NUMBER_ENDS})`,
       '$1 19',
     ],
     [`(?<![\\d'‘’])['‘’](?=${PAST_SHORT_YEAR}(?!['’])${NUMBER_ENDS})`, ' 19'],

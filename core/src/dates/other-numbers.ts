@@ -4,7 +4,7 @@ const CONTEXT_LENGTH = 12;
 
 const WORD_BEFORE = /(?:[৳$£€#]|\b(?:tk|rs|bdt|no|number|plot)\.?|(?:^| )(?:নং|নম্বর|রোল)) ?$/;
 const UNIT_AFTER =
-  /^ ?(?:(?:taka|tk|rupees|dollars|pounds|people|guests|miles|km|feet)\b|টাকা|জন(?!্)|মাইল|\/-)/;
+  /^ ?(?:(?:taka|tk|rupees|dollars|pounds|people|guests|miles|km|feet)\b(?!['’])|টাকা|জন(?:ের|কে)?(?![\u0980-\u09e3])|মাইল|\/-)/;
 const DECADE_AFTER = /^(?:['’]?s\b|[ -]?(?:এ?র )?দশক)/;
 
 /** Whether the words beside a number make it an amount, a label or a whole decade. */

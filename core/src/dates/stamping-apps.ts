@@ -1,6 +1,9 @@
 /** Apps that stamp a file's name with the day they handled it, not the day it was taken. */
 
+import { dateParts, type PartialDate } from './partial-date';
 import type { FileDateSource } from './photo-date';
+
+const FIRST_YEAR_OF_HOME_SCANNERS = 1990;
 
 const STAMPING_APPS: [FileDateSource, RegExp][] = [
   [
@@ -29,6 +32,11 @@ const STAMPING_APPS: [FileDateSource, RegExp][] = [
     /^edit(?:ed)?[-_ ]\d|editor|colori[sz]e|enhance|restored|collage|picsart|inshot|snapseed|remini(?!s)|photo(?:room|grid|leap)|faceapp|airbrush|chatgpt|lrm_export|^(?:polish|psx)_/,
   ],
 ];
+
+/** A partial date, or one from before there were scanners, was put there by a person. */
+export function couldBeStamp(date: PartialDate): boolean {
+  return date.precision === 'day' && dateParts(date).year >= FIRST_YEAR_OF_HOME_SCANNERS;
+}
 
 export function stampSource(key: string): FileDateSource | undefined {
   return STAMPING_APPS.find(([, pattern]) => pattern.test(key))?.[0];

@@ -1,6 +1,6 @@
 /** Signs that a well-formed date is not the day that the picture was taken. */
 
-import { dateParts, isoDate, type PartialDate } from '../dates/partial-date';
+import { isoDate, type PartialDate } from '../dates/partial-date';
 import type { FileDate } from '../dates/photo-date';
 import type { WallClock } from '../dates/wall-clock';
 import type { EmbeddedTags } from './embedded-tags';
@@ -10,15 +10,9 @@ const SCANNER =
 /** A clock that starts in 1970 runs on from there. */
 const FACTORY_DAYS = /^(?:1899-12-30|1969-12-31|1970-01-..|1980-01-01|2000-01-01)$/;
 const FACTORY_TIMES = /^(?:\d{4}-01-01 (?:00:00:\d\d|12:00:00)|2002-12-08 12:00:00)$/;
-const FIRST_YEAR_OF_HOME_SCANNERS = 1990;
 
 export function isFromScanner({ make, model, software }: EmbeddedTags): boolean {
   return SCANNER.test(`${make} ${model} ${software}`);
-}
-
-/** A partial date, or one from before there were scanners, was put there by a person. */
-export function couldBeScanDay(date: PartialDate): boolean {
-  return date.precision === 'day' && dateParts(date).year >= FIRST_YEAR_OF_HOME_SCANNERS;
 }
 
 /** A clock that was never set starts on a New Year's Day. Many Android cameras write one day in 2002. */

@@ -1,12 +1,13 @@
 import { dateInName } from '../dates/date-in-name';
 import { dateProblem, isSameDate } from '../dates/partial-date';
 import { asTakenAt, isTrusted, takenDate, type FileDate, type TakenAt } from '../dates/photo-date';
+import { couldBeStamp } from '../dates/stamping-apps';
 import { localWallClock, type WallClock } from '../dates/wall-clock';
 import { limits } from '../limits';
 import { isTooLong } from '../text/length';
 import { storableStory } from '../text/storable';
 import { realCaption } from './caption';
-import { couldBeScanDay, isFromScanner, isUnsetClock, nameSaysOlder } from './doubts';
+import { isFromScanner, isUnsetClock, nameSaysOlder } from './doubts';
 import { embeddedTags, type EmbeddedTags } from './embedded-tags';
 import { parseOwnRecord, standardDate, xmlSafe, type OwnRecord } from './own-record';
 import { firstTagDate } from './tag-dates';
@@ -48,7 +49,7 @@ function dateAndDoubt(
   const fileDate: FileDate | null =
     (original && {
       ...original,
-      source: isScan && couldBeScanDay(original) ? 'scanned' : 'camera',
+      source: isScan && couldBeStamp(original) ? 'scanned' : 'camera',
     }) ??
     named ??
     (other && { ...other, source: isScan ? 'scanned' : 'edited' }) ??
