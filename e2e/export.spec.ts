@@ -65,7 +65,7 @@ test('the printed album keeps each year on the page of its photo', async ({
   api,
   server,
 }) => {
-  for (const year of [1970, 1971, 1972, 1973])
+  for (const year of [1970, 1971, 1972, 1973, 1974, 1975])
     await api.addPhoto({ takenAt: `${year}-01-01`, takenAtPrecision: 'year' });
   const { url } = await api.call<{ url: string }>('POST', '/export/tickets', { language: 'en' });
   const files = unzipSync(new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()));
@@ -84,7 +84,7 @@ test('the printed album keeps each year on the page of its photo', async ({
   const sheetsOf = (selector: string) =>
     page.locator(selector).evaluateAll((all) => all.map((one) => one.getBoundingClientRect().x));
   const sheets = await sheetsOf('img');
-  expect(new Set(sheets).size).toBe(2);
+  expect(new Set(sheets).size).toBe(3);
   expect(await sheetsOf('h2')).toEqual(sheets);
   expect(await sheetsOf('figcaption')).toEqual(sheets);
 });

@@ -78,6 +78,7 @@ export function Button({
 const styles = StyleSheet.create({
   pill: {
     minHeight: size.button,
+    maxWidth: '100%',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     // Not fully round, so that a label of several lines keeps its corners.

@@ -39,7 +39,6 @@ export const timeline = {
   next: 'Next photo',
   enlarge: 'Show the photo full screen',
   shrink: 'Show the date and story',
-  saved: 'Date changed',
   notSaved: 'Couldn’t save. Your changes are still here; try again.',
   nextWithoutStory: 'Next without a story',
   discardTitle: 'Leave without saving the date?',

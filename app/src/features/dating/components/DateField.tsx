@@ -46,7 +46,7 @@ export function DateField({ photo, draft }: Props): ReactElement {
       >
         <View style={styles.words}>
           <Text variant="title">{format.date(shown)}</Text>
-          <Text variant="small" tone="secondary" testID="date-origin">
+          <Text variant="small" tone="secondary" aria-live="polite" testID="date-origin">
             {origin}
           </Text>
         </View>

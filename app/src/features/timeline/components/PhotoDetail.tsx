@@ -70,9 +70,8 @@ export function PhotoDetail(props: Props): ReactElement {
     }
     const isStoryKept = !story.canSave || (await story.save());
     const isKept = outcome === 'saved' && isStoryKept;
+    // Success needs no notice: the date and the story each show how they stand.
     if (!isKept) notify({ kind: 'error', title: t('timeline.notSaved') });
-    // The story editor shows its own state.
-    else if (date.isDirty) notify({ kind: 'success', title: t('timeline.saved') });
     return isKept && !isStoryRefused;
   }
 

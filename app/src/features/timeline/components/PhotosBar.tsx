@@ -38,7 +38,7 @@ export function PhotosBar({ view, onChange, children }: Props): ReactElement {
               variant={isNarrow ? 'title' : 'headline'}
               accent={name === 'stories'}
               tone={name === view ? 'primary' : 'secondary'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1}
             >
               {t(`timeline.${name}`)}
             </Text>
