@@ -5,12 +5,8 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, jpegFile, makeJpeg, pickPhotos, signIn, test } from './support';
+import { batch, isUpload, summary, tiles } from './support/importing';
 
-const tiles = (page: Page) => page.getByTestId(/^photo-tile-/);
-const summary = (page: Page) => page.getByTestId('import-summary').getByRole('status');
-const isUpload = (url: URL) => url.pathname === '/photos' && !url.search;
-const batch = (count: number) =>
-  Promise.all(Array.from({ length: count }, (_, index) => jpegFile(`print-${index}.jpg`)));
 const plainFile = (name: string, buffer: Buffer) => ({ name, buffer, mimeType: 'image/jpeg' });
 
 function countUploads(page: Page) {
@@ -149,68 +145,6 @@ test('bad files fail by name with their reason, and stop no other', async ({ pag
   await page.getByRole('button', { name: 'Remove all' }).click();
   await expect(tiles(page)).toHaveCount(2);
   await expect(page.getByTestId('import-sheet')).toBeHidden();
-});
-
-test('an import outlasts a lost reply, a cut network and a reload', async ({
-  page,
-  context,
-  account,
-  api,
-}) => {
-  let seen = 0;
-  await page.route(isUpload, async (route) => {
-    if (route.request().method() !== 'POST' || ++seen <= 3) return route.continue();
-    if (seen === 4) await route.fetch();
-    await route.abort();
-  });
-  await signIn(page, account);
-  await pickPhotos(page, await batch(9));
-  await expect(tiles(page)).toHaveCount(9);
-  await expect.poll(async () => (await api.photos()).length).toBe(4);
-  await page.reload();
-  await page.getByTestId('import-progress').click();
-  await expect(page.getByText('4 of 9 done')).toBeVisible();
-
-  await context.setOffline(true);
-  await expect(page.getByText('Waiting for a connection')).toBeVisible();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await context.setOffline(false);
-  await expect(summary(page)).toContainText('9 added');
-  expect(await api.photos()).toHaveLength(9);
-});
-
-test('photos picked during a pause wait unshrunk, and carry on after a reload', async ({
-  page,
-  account,
-  api,
-}) => {
-  await page.route(isUpload, (route) =>
-    route.request().method() === 'POST' ? route.abort() : route.continue(),
-  );
-  await signIn(page, account);
-  await pickPhotos(page, await batch(1));
-  await page.getByTestId('import-progress').click();
-  await page.getByTestId('pause-import').click();
-  await page.getByTestId('close-sheet').click();
-  await pickPhotos(page, await batch(3));
-  await expect(tiles(page)).toHaveCount(4);
-  const keptFiles = () =>
-    page.evaluate(
-      () =>
-        new Promise((resolve) => {
-          const opening = indexedDB.open('staged-files');
-          opening.onsuccess = () => {
-            const counting = opening.result.transaction('files').objectStore('files').count();
-            counting.onsuccess = () => resolve(counting.result);
-          };
-        }),
-    );
-  await expect.poll(keptFiles).toBe(4);
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.reload();
-  await expect(summary(page)).toContainText('4 added');
-  expect(await api.photos()).toHaveLength(4);
-  await expect.poll(keptFiles).toBe(0);
 });
 
 test('a folder and a drop add their photos, and count the other files', async ({
