@@ -3,6 +3,7 @@ import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'app.familymemorialphoto';
 const RECORD_STORAGE_MB = 512;
+const mark = './assets/mark.png';
 const photosPermission = 'Add family photos, and sort them by the dates that they were taken.';
 
 /** Android caps AsyncStorage at 6 MB, which a few hundred long stories would fill. */
@@ -29,13 +30,13 @@ export default withRoomForRecords({
     package: APP_ID,
     // A copy in the phone's cloud backup would outlive sign-out and account deletion.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#000000' },
+    adaptiveIcon: { foregroundImage: mark, monochromeImage: mark, backgroundColor: '#000000' },
     blockedPermissions: [
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.READ_MEDIA_VIDEO',
     ],
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     [
@@ -48,9 +49,6 @@ export default withRoomForRecords({
     ],
     ['expo-localization', { supportedLocales: ['en', 'bn'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    [
-      'expo-splash-screen',
-      { image: './assets/icon.png', backgroundColor: '#000000', imageWidth: 200 },
-    ],
+    ['expo-splash-screen', { image: mark, backgroundColor: '#000000', imageWidth: 256 }],
   ],
 });
