@@ -128,6 +128,7 @@ test('a photo leads to its neighbours, zooms, and is deleted after a question', 
   await page.keyboard.press('ArrowRight');
   await expect(date).toContainText('2 February 2001');
 
+  await expect(page.getByTestId('zoom-awaited')).toHaveCount(0);
   await page.mouse.move(80, 200);
   await page.mouse.down();
   await page.mouse.move(300, 205, { steps: 8 });

@@ -1,10 +1,11 @@
 // Builds the server into dist/cli.js and the browser app into dist/web, each only if it changed.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { expo } from './lib/expo';
+import { writeUsedIcons } from './lib/used-icons';
 import { whenChanged } from './lib/when-changed';
 
 const sharedInputs = ['core', 'package-lock.json', 'scripts/build.ts'];
@@ -25,10 +26,12 @@ async function buildServer(): Promise<void> {
 }
 
 /** Browsers ask for Brotli only over HTTPS, so a home server needs the gzip copies too. */
-async function precompress(file: string): Promise<void> {
+async function precompress(file: string, isInFirstLoad: boolean): Promise<void> {
   const bytes = await readFile(file);
+  // The best setting is slow, so it is kept for what a first visit waits for.
+  const quality = isInFirstLoad ? 11 : 9;
   const [brotli, gzipped] = await Promise.all([
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
     promisify(gzip)(bytes, { level: 9 }),
   ]);
   await writeFile(`${file}.br`, brotli);
@@ -41,11 +44,19 @@ async function buildWeb(): Promise<void> {
   await expo('web', ['export', '--platform', 'web', '--output-dir', folder], {
     EXPO_PUBLIC_SERVER_URL: undefined,
     EXPO_NO_DOTENV: '1',
+    USED_ICONS_DIR: await writeUsedIcons(),
   });
   const names = await readdir(folder, { recursive: true });
-  const compressible = names.filter((name) => /\.(js|css|html|json|svg|ttf|wasm)$/.test(name));
-  await Promise.all(compressible.map((name) => precompress(join(folder, name))));
+  const compressible = names.filter((name) => /\.(js|css|html|json|svg|ico|wasm)$/.test(name));
+  const page = await readFile(join(folder, 'index.html'), 'utf8');
+  await Promise.all(
+    compressible.map((name) => precompress(join(folder, name), page.includes(basename(name)))),
+  );
 }
 
 await whenChanged('dist/cli.js', ['server', ...sharedInputs], buildServer);
-await whenChanged('dist/web', ['app', 'scripts/lib/expo.ts', ...sharedInputs], buildWeb);
+await whenChanged(
+  'dist/web',
+  ['app', 'scripts/lib/expo.ts', 'scripts/lib/used-icons.ts', ...sharedInputs],
+  buildWeb,
+);

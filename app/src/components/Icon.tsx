@@ -14,6 +14,8 @@ interface Props {
   color?: string;
 }
 
+export const loadIcons = (): Promise<void> => Ionicons.loadFont();
+
 /** Decoration only: the control round it carries the label. */
 export function Icon({ name, size = sizes.icon, tone = 'primary', color }: Props): ReactElement {
   const palette = usePalette();

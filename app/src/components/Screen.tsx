@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, size, space } from '@/lib/tokens';
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
 
 import { Surface } from './surface';
 

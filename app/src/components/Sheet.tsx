@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, radius, size, space } from '@/lib/tokens';
 import { useIsWide } from '@/lib/wide-screen';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';

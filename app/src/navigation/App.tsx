@@ -5,21 +5,22 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmHost, withdrawQuestion } from '@/components/confirm';
+import { loadIcons } from '@/components/Icon';
 import { NoticeHost } from '@/components/notify';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { loadFonts } from '@/lib/fonts';
 import { restoreLanguage, useLanguage } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-client';
 import { color } from '@/lib/tokens';
+import { registerFonts } from '@/platform/font-files';
+import { KeyboardProvider } from '@/platform/keyboard';
 
 import { followAccount } from './account-lifecycle';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
+import { useFetchAhead } from './useFetchAhead';
 
 const isBrowser = Platform.OS === 'web';
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
@@ -28,8 +29,13 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Reads only the device. A browser draws at once, and swaps its fonts in as they arrive. */
 async function launch(): Promise<void> {
-  const fonts = loadFonts().catch(console.warn);
-  await Promise.allSettled([restoreLanguage(), followAccount(), isBrowser || fonts]);
+  const icons = loadIcons().catch(console.warn);
+  await Promise.allSettled([
+    restoreLanguage(),
+    followAccount(),
+    registerFonts(),
+    isBrowser || icons,
+  ]);
 }
 
 export function App(): ReactElement | null {
@@ -37,6 +43,7 @@ export function App(): ReactElement | null {
   const language = useLanguage();
   const [isLaunched, setLaunched] = useState(false);
 
+  useFetchAhead();
   useEffect(() => void launch().then(() => setLaunched(true)), []);
   useEffect(() => {
     if (isBrowser) document.documentElement.lang = language;
@@ -44,27 +51,25 @@ export function App(): ReactElement | null {
 
   if (!isLaunched) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
-            <StatusBar style="dark" />
-            <OfflineBanner>
-              <NavigationContainer
-                theme={theme}
-                linking={linking}
-                documentTitle={{ formatter: () => t('common.appName') }}
-                onReady={SplashScreen.hide}
-                onStateChange={withdrawQuestion}
-              >
-                <RootStack />
-              </NavigationContainer>
-            </OfflineBanner>
-            <ConfirmHost />
-            <NoticeHost />
-          </QueryClientProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="dark" />
+          <OfflineBanner>
+            <NavigationContainer
+              theme={theme}
+              linking={linking}
+              documentTitle={{ formatter: () => t('common.appName') }}
+              onReady={SplashScreen.hide}
+              onStateChange={withdrawQuestion}
+            >
+              <RootStack />
+            </NavigationContainer>
+          </OfflineBanner>
+          <ConfirmHost />
+          <NoticeHost />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

@@ -4,12 +4,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { size, space } from '@/lib/tokens';
+import { KeyboardAvoidingView, useIsKeyboardOpen } from '@/platform/keyboard';
 
 import { feedQuery } from '../api/queries';
 import { draftAt } from '../store/drafts';
@@ -23,7 +23,7 @@ import { StaleNote } from './StaleNote';
 export function Conversation({ campfire }: { campfire: Campfire }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isTyping = useIsKeyboardOpen();
   const { data: feed, error } = useQuery(feedQuery(campfire.id));
   const list = useRef<FlashListRef<Entry>>(null);
   const [edited, setEdited] = useState<Entry>();

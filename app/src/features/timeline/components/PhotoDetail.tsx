@@ -4,7 +4,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
@@ -15,6 +14,7 @@ import { DateField, useDateDraft } from '@/features/dating';
 import type { LibraryPhoto } from '@/features/library';
 import { StoryEditor, useStoryEditor } from '@/features/stories';
 import { space } from '@/lib/tokens';
+import { KeyboardAwareScrollView, useIsKeyboardOpen } from '@/platform/keyboard';
 
 import { deleteAfterAsking } from '../delete-photos';
 import type { Neighbours } from '../hooks/useNeighbours';
@@ -38,7 +38,7 @@ export function PhotoDetail(props: Props): ReactElement {
   const navigation = useNavigation();
   const date = useDateDraft(photo);
   const story = useStoryEditor(photo.id);
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isTyping = useIsKeyboardOpen();
   const panel = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const { nextWithoutStoryId } = neighbours;
   const isStoryRefused = story.isDirty && !story.canSave;

@@ -3,7 +3,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { Icon } from '@/components/Icon';
 import { Pinned } from '@/components/Pinned';
@@ -11,6 +10,7 @@ import { Text } from '@/components/Text';
 import { PhotoImage, type LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
 import { space } from '@/lib/tokens';
+import { Zoom, type ZoomRef } from '@/platform/zoom';
 
 interface Props {
   photo: LibraryPhoto;
@@ -26,7 +26,7 @@ const UNZOOMED_SCALE = 1.05;
 export function ZoomablePhoto({ photo, onTap, onSwipe }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const zoom = useRef<ResumableZoomRefType>(null);
+  const zoom = useRef<ZoomRef>(null);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const ratio = photo.width > 0 ? photo.width / photo.height : 1;
   const width = Math.min(frame.width, frame.height * ratio);
@@ -41,7 +41,7 @@ export function ZoomablePhoto({ photo, onTap, onSwipe }: Props): ReactElement {
           </Text>
         </Pinned>
       )}
-      <ResumableZoom
+      <Zoom
         ref={zoom}
         extendGestures
         maxScale={MOST_ZOOM}
@@ -69,7 +69,7 @@ export function ZoomablePhoto({ photo, onTap, onSwipe }: Props): ReactElement {
             style={StyleSheet.absoluteFill}
           />
         </View>
-      </ResumableZoom>
+      </Zoom>
     </View>
   );
 }

@@ -1,0 +1,7 @@
+export {
+  ResumableZoom as Zoom,
+  type ResumableZoomRefType as ZoomRef,
+} from 'react-native-zoom-toolkit';
+
+/** A phone has it built in. */
+export const fetchZoom = async (): Promise<void> => undefined;
