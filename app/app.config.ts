@@ -5,6 +5,7 @@ const APP_ID = process.env.APP_ID ?? 'app.familymemorialphoto';
 const RECORD_STORAGE_MB = 512;
 const mark = './assets/mark.png';
 const photosPermission = 'Add family photos, and sort them by the dates that they were taken.';
+const banglaName = 'পরিবারের স্মৃতির ছবি';
 
 /** Android caps AsyncStorage at 6 MB, which a few hundred long stories would fill. */
 function withRoomForRecords(config: ExpoConfig): ExpoConfig {
@@ -25,7 +26,24 @@ export default withRoomForRecords({
   // Google returns from sign-in to a scheme named after the app's id.
   scheme: APP_ID,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  // What the system shows, outside the app's own screens.
+  locales: {
+    bn: {
+      android: { app_name: banglaName },
+      ios: {
+        CFBundleDisplayName: banglaName,
+        NSPhotoLibraryUsageDescription: 'পরিবারের ছবি যোগ করতে, আর তোলার তারিখ অনুযায়ী সাজাতে।',
+        NSLocalNetworkUsageDescription: 'বাড়ির নেটওয়ার্কে থাকা পরিবারের সার্ভারে পৌঁছাতে।',
+      },
+    },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Reach your family’s server on your home network.',
+    },
+  },
   android: {
     package: APP_ID,
     // A copy in the phone's cloud backup would outlive sign-out and account deletion.
@@ -34,10 +52,13 @@ export default withRoomForRecords({
     blockedPermissions: [
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: '/app' },
+  // Only the browser build sets it: Expo would put it in a phone's asset paths too, unsupported.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     [
       'expo-image-picker',
@@ -45,7 +66,13 @@ export default withRoomForRecords({
     ],
     [
       'expo-media-library',
-      { photosPermission, savePhotosPermission: false, granularPermissions: ['photo'] },
+      {
+        photosPermission,
+        savePhotosPermission: false,
+        granularPermissions: ['photo'],
+        // The album grid has its own way to allow more photos.
+        preventAutomaticLimitedAccessAlert: true,
+      },
     ],
     ['expo-localization', { supportedLocales: ['en', 'bn'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -44,6 +44,7 @@ async function buildWeb(): Promise<void> {
   await expo('web', ['export', '--platform', 'web', '--output-dir', folder], {
     EXPO_PUBLIC_SERVER_URL: undefined,
     EXPO_NO_DOTENV: '1',
+    WEB_BASE_URL: '/app',
     USED_ICONS_DIR: await writeUsedIcons(),
   });
   const names = await readdir(folder, { recursive: true });
