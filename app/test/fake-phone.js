@@ -32,10 +32,14 @@ class File {
   }
   bytes = async () => new Uint8Array(phone.files.get(this.uri));
   digest = async () => createHash('sha256').update(phone.files.get(this.uri)).digest('hex');
-  delete = () => phone.files.delete(this.uri);
-  async move(target) {
+  delete() {
+    if (!phone.files.delete(this.uri)) throw new Error('Unable to delete: it does not exist');
+  }
+  async move(target, { overwrite = false } = {}) {
+    if (target.exists && !overwrite) throw new Error('The destination already exists');
     phone.files.set(target.uri, phone.files.get(this.uri));
     this.delete();
+    this.uri = target.uri;
   }
 }
 
@@ -73,8 +77,11 @@ class Album {
   constructor(id) {
     this.id = id;
   }
-  static getAlbumsMetadata = async () =>
-    [...new Set(visibleAssets().map(({ album }) => album))].map((id) => ({ id, title: id }));
+  static async getAlbumsMetadata() {
+    if (Platform.OS === 'ios' && phone.access !== 'all')
+      throw new Error('Unable to grant permissions');
+    return [...new Set(visibleAssets().map(({ album }) => album))].map((id) => ({ id, title: id }));
+  }
 }
 
 class Asset {
@@ -119,9 +126,12 @@ function pickerResult(assets) {
 
 function manipulate(uri, bounds) {
   const saveAsync = async () => {
-    if (phone.isDiskFull) throw new Error('write failed: ENOSPC (No space left on device)');
+    if (phone.isDiskFull && Platform.OS === 'ios')
+      throw new Error('You can’t save the file because the volume is out of space.');
     const saved = `file:///cache/ImageManipulator/${phone.shrunk.push(bounds)}.jpg`;
-    phone.files.set(saved, phone.files.get(uri).subarray(0, 20));
+    // Android's module ignores what `Bitmap.compress` returns, so a cut-off file counts as saved.
+    const end = Buffer.from(phone.isDiskFull ? [] : [0xff, 0xd9]);
+    phone.files.set(saved, Buffer.concat([phone.files.get(uri).subarray(0, 20), end]));
     return { uri: saved, width: 2048, height: 1536 };
   };
   return { renderAsync: async () => ({ saveAsync, release() {} }), release() {} };

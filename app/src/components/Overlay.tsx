@@ -23,6 +23,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       animationType={useReducedMotion() ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >

@@ -2,7 +2,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 
@@ -36,6 +36,8 @@ export const withdrawQuestion = (): void => answer(false);
 
 export function confirm(question: Question): Promise<boolean> {
   withdrawQuestion();
+  // iOS's overlay leaves the keyboard up, over the answers.
+  if (Platform.OS === 'ios') Keyboard.dismiss();
   return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
 }
 

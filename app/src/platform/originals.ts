@@ -1,17 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 
+import { pickersFolder } from './picker';
 import type { Originals, Source } from './picking.types';
 import { openStagedFiles } from './staged-files';
-
-const pickersCopy = (name: string): File => new File(Paths.cache, 'ImagePicker', name);
 
 export function openOriginals(accountId: string): Originals {
   const staged = openStagedFiles(accountId);
 
   /** The system may clear its cache at any time, so the copy moves out of it. */
   async function moveIn(photoId: string, { copyName }: Source): Promise<void> {
-    const copy = copyName ? pickersCopy(copyName) : null;
+    const copy = copyName ? new File(pickersFolder(), copyName) : null;
     if (copy?.exists) await staged.keep(photoId, copy.uri);
   }
 

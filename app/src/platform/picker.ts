@@ -1,5 +1,6 @@
 /** The system's photo picker, and the permission that comes before it. */
 
+import { Directory, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
@@ -18,6 +19,14 @@ export async function photoAccess(mode: 'ask' | 'check'): Promise<PhotoAccess> {
 
 export const openSettings = (): Promise<void> => Linking.openSettings();
 
+/** Where the picker leaves its copies. */
+export const pickersFolder = (): Directory => new Directory(Paths.cache, 'ImagePicker');
+
+function pickersCopies(): ReturnType<Directory['list']> {
+  const folder = pickersFolder();
+  return folder.exists ? folder.list() : [];
+}
+
 function pickedFrom({ assets }: ImagePicker.ImagePickerResult): Picked[] {
   return (assets ?? []).map(({ uri, assetId, fileName, fileSize }) => ({
     fileName: fileName ?? null,
@@ -33,12 +42,17 @@ function pickedFrom({ assets }: ImagePicker.ImagePickerResult): Picked[] {
 
 /** Empty when cancelled. Rejects as a whole when the system cannot copy one of the photos. */
 export async function pickPhotos(): Promise<Picked[]> {
+  const earlier = new Set(pickersCopies().map(({ name }) => name));
   // Any quality below 1 re-encodes every photo before returning, and drops its tags on iOS.
   const result = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: true,
     selectionLimit: 0,
     quality: 1,
+  }).catch((error: unknown) => {
+    // It keeps the copies that it had made, though a full disk is the likeliest cause.
+    for (const copy of pickersCopies()) if (!earlier.has(copy.name)) copy.delete();
+    throw error;
   });
   return pickedFrom(result);
 }

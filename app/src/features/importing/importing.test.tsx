@@ -1,7 +1,7 @@
 /** The phone's ways in, over the real library and platform modules. The device and server are fakes. */
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
@@ -88,7 +88,7 @@ afterEach(async () => {
   await closeLibrary();
 });
 
-test('denied access is explained, with a button that opens settings', async () => {
+test('check 12: denied access is explained, with a button that opens settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   phone.answer = 'none';
   await press('Add');
@@ -118,11 +118,15 @@ test('picked photos are shrunk and sent, and leave no copy behind', async () => 
 });
 
 test('the albums are offered when the picker rejects a batch', async () => {
-  addPrints(2);
-  launchImageLibraryAsync.mockRejectedValueOnce(new Error('Failed to write a file'));
+  const [copied] = addPrints(2);
+  launchImageLibraryAsync.mockImplementationOnce(async () => {
+    pickerResult([copied]);
+    throw new Error('Failed to write a file');
+  });
   await press('Add');
   await see(/couldn't hand over those photos/);
   await see('Camera');
+  expect(leftovers()).toEqual([]);
 });
 
 test('an album keeps names and library dates, and marks what is imported', async () => {
@@ -185,6 +189,24 @@ test('a full disk says so, and Retry finishes', async () => {
   phone.isDiskFull = false;
   await press('Retry');
   await see(/^1 added/);
+});
+
+test('each failed photo’s card retries or removes that photo alone', async () => {
+  phone.isDiskFull = true;
+  await pick(addPrints(3));
+  await press("3 photos couldn't be added");
+  phone.isDiskFull = false;
+  const [retried, removed, left] = uploads().map(({ photoId }) => photoId);
+  const cards = () => screen.getAllByTestId('failed-upload');
+
+  await fireEvent.press(within(cards()[1]).getByRole('button', { name: 'Remove' }));
+  await until(() => expect(cards()).toHaveLength(2));
+  await fireEvent.press(within(cards()[0]).getByRole('button', { name: 'Retry' }));
+  await until(() => expect(uploads()).toMatchObject([{ photoId: left, parked: 'device_full' }]));
+
+  expect(mockSent.map(({ id }) => id)).toEqual([retried]);
+  expect(useLibrary.getState().photos.map(({ id }) => id)).not.toContain(removed);
+  await until(() => expect(leftovers()).toEqual([expect.stringContaining(left)]));
 });
 
 test('a selection that Android delivered after closing the app is imported at launch', async () => {
