@@ -15,12 +15,10 @@ export function useFetchAhead(): void {
   useEffect(() => {
     if (!isSignedIn || !isOnline) return;
     const attempt = (): void =>
-      void fetchFonts()
-        .then(fetchZoom)
-        .then(
-          () => clearInterval(timer),
-          () => undefined,
-        );
+      void Promise.all([fetchFonts(), fetchZoom()]).then(
+        () => clearInterval(timer),
+        () => undefined,
+      );
     const timer = setInterval(attempt, RETRY_MS);
     attempt();
     return () => clearInterval(timer);
