@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { refusal, useServer } from '../test/harness';
+import { refusal, TestServer, useServer } from '../test/harness';
 
 const server = useServer();
 const anyone = server.client();
@@ -106,6 +106,13 @@ it('answers a broken request as {code, message}', async () => {
   expect(await server.post('/auth/login', { email: 'x'.repeat(1_100_000) })).toMatchObject(
     refusal(413, 'too_large'),
   );
+});
+
+it('names a data folder that cannot be written', async () => {
+  const DATA_DIR = join(import.meta.filename, 'under a file');
+  await expect(
+    Object.assign(new TestServer(), { environment: { DATA_DIR } }).start(),
+  ).rejects.toThrow(`${DATA_DIR} cannot be written`);
 });
 
 describe('the browser app', () => {

@@ -1,6 +1,6 @@
 /** Opens the server's parts and joins the features to them. */
 
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 
 import { accountRoutes } from './features/accounts/routes';
 import { requireSignIn } from './features/accounts/sessions';
@@ -29,6 +29,18 @@ export interface ServerOptions {
   logStream?: LogStream;
 }
 
+async function prepareDataFolder(folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await access(folder, constants.W_OK);
+  } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    throw new Error(`${folder} cannot be written (${code}). Set DATA_DIR to another folder.`, {
+      cause,
+    });
+  }
+}
+
 /** Closing `api` finishes the requests in flight, then closes everything else. */
 export async function openServer({
   settings,
@@ -36,7 +48,7 @@ export async function openServer({
   now = Date.now,
   logStream,
 }: ServerOptions): Promise<{ api: Api; services: Services }> {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  await prepareDataFolder(settings.DATA_DIR);
   const api = await createApi(settings, logStream);
   const { db, scrub } = await openDatabase(settings);
   const media = openMedia(settings);
