@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 
 import { unzipSync } from 'fflate';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { zipStream } from './zip-stream';
 
@@ -24,6 +24,35 @@ it('holds more entries than a ZIP without its 64-bit form can list', async () =>
   }
   const names = Object.keys(unzipSync(await buffer(zipStream(entries()))));
   expect([names.length, names.at(-1)]).toEqual([66_000, 'ছবি 65999']);
+});
+
+it('marks its entries as made on Unix, so that unzip reads their names as UTF-8', async () => {
+  async function* entries() {
+    yield { path: 'বিয়ে.jpg', content: Buffer.from('x') };
+  }
+  const zip = await buffer(zipStream(entries()));
+  const listed = zip.indexOf('PK\x01\x02');
+  expect({ system: zip[listed + 5], isUtf8: zip[listed + 9] & 8 }).toEqual({
+    system: 3,
+    isUtf8: 8,
+  });
+});
+
+it('stops asking for entries when its reader has gone', async () => {
+  let [asked, hasEnded] = [0, false];
+  async function* entries() {
+    try {
+      while (asked < 50) {
+        if (++asked === 3) zip.destroy();
+        yield { path: `${asked}.jpg`, content: Buffer.from('x') };
+      }
+    } finally {
+      hasEnded = true;
+    }
+  }
+  const zip = zipStream(entries());
+  await vi.waitUntil(() => hasEnded, { timeout: 20_000 });
+  expect(asked).toBe(3);
 });
 
 it('fails, and does not end as if whole, when an entry cannot be read', async () => {

@@ -16,9 +16,11 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): ZipStream {
 
   async function write(): Promise<void> {
     for await (const { path, content } of entries) {
+      if (zip.destroyed) return;
       const store = Buffer.isBuffer(content);
       const source = store ? content : Readable.from(content, { objectMode: false });
-      await add(source, { name: path, store });
+      // Without a Unix mode, unzip takes the name for DOS text, and garbles Bangla.
+      await add(source, { name: path, store, mode: 0o644 });
       if (zip.writableNeedDrain) await new Promise((resolve) => zip.once('drain', resolve));
     }
     zip.finalize();
