@@ -8,7 +8,7 @@ import { useFormat } from '@/lib/format';
 import { scaled } from '@/lib/text-scale';
 import { color, radius, size, space } from '@/lib/tokens';
 
-import { excerptOf } from '../search/excerpt';
+import { excerptOf, type ExcerptPart } from '../search/excerpt';
 import { storyType } from './story-type';
 
 interface Props {
@@ -17,8 +17,15 @@ interface Props {
   onOpen: (photoId: string) => void;
 }
 
+interface RowProps extends Omit<Props, 'terms'> {
+  /** Null when only the date matched. */
+  excerpt: ExcerptPart[] | null;
+}
+
 const THUMB_SIZE = 72;
-const THUMB_DELAY_MS = 200;
+export const LEAST_ROW_HEIGHT = THUMB_SIZE + 2 * space.md;
+/** Longer than the pause between two keys. */
+const THUMB_DELAY_MS = 400;
 
 /** A row that the next keystroke replaces never fetches its picture, which saves time and data. */
 const Thumb = memo(function Thumb({ photo }: Pick<Props, 'photo'>): ReactElement {
@@ -31,13 +38,9 @@ const Thumb = memo(function Thumb({ photo }: Pick<Props, 'photo'>): ReactElement
   return <PhotoImage photo={photo} size="thumb" placeholder={null} style={styles.thumb} />;
 });
 
-export const SearchResult = memo(function SearchResult({
-  photo,
-  terms,
-  onOpen,
-}: Props): ReactElement {
+function Row({ photo, excerpt, onOpen }: RowProps): ReactElement {
   const format = useFormat();
-  const excerpt = excerptOf(photo.story ?? '', terms) ?? excerptOf(photo.fileName ?? '', terms);
+
   return (
     <Touchable style={styles.row} onPress={() => onOpen(photo.id)} testID="search-result">
       <Thumb photo={photo} />
@@ -57,7 +60,21 @@ export const SearchResult = memo(function SearchResult({
       </View>
     </Touchable>
   );
-});
+}
+
+/** Whole words are marked, so one more letter mostly leaves a row as it is. */
+const SteadyRow = memo(
+  Row,
+  (before, now) =>
+    before.photo === now.photo &&
+    before.onOpen === now.onOpen &&
+    JSON.stringify(before.excerpt) === JSON.stringify(now.excerpt),
+);
+
+export function SearchResult({ photo, terms, onOpen }: Props): ReactElement {
+  const excerpt = excerptOf(photo.story ?? '', terms) ?? excerptOf(photo.fileName ?? '', terms);
+  return <SteadyRow photo={photo} excerpt={excerpt} onOpen={onOpen} />;
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,11 +1,28 @@
+/**
+ * Each keystroke changes the first screenful, so that is drawn as plain rows. The recycling list,
+ * which measures every row that it sets, takes the rest only once the person scrolls.
+ */
+
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '@/components/EmptyState';
 import type { LibraryPhoto } from '@/features/library';
 
-import { SearchResult } from './SearchResult';
+import { LEAST_ROW_HEIGHT, SearchResult } from './SearchResult';
 
 interface Props {
   found: readonly LibraryPhoto[];
@@ -14,8 +31,10 @@ interface Props {
 }
 
 const keepsNoPosition = { disabled: true };
-/** Every keystroke sets each mounted row's text again, so few are kept beyond the screen. */
-const DRAW_DISTANCE = 40;
+
+/** Reaches the list's header without redrawing the list. */
+const FirstRows = createContext<ReactNode>(null);
+const Header = (): ReactNode => use(FirstRows);
 
 export const SearchResults = memo(function SearchResults({
   found,
@@ -24,26 +43,44 @@ export const SearchResults = memo(function SearchResults({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<LibraryPhoto>>(null);
+  const firstCount = Math.ceil(useWindowDimensions().height / LEAST_ROW_HEIGHT);
+  const [scrolledTerms, setScrolledTerms] = useState<Props['terms']>([]);
+  const scrolled = scrolledTerms === terms ? found : null;
+  const onScroll = useLatestCallback(() => setScrolledTerms(terms));
   useLayoutEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
   }, [terms]);
 
-  return (
-    <FlashList
-      ref={list}
-      data={found}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <SearchResult photo={item} terms={terms} onOpen={onOpen} />}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={keepsNoPosition}
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={
-        <EmptyState
-          icon="search-outline"
-          title={t('stories.search.noneTitle')}
-          body={t('stories.search.noneBody')}
-        />
-      }
-    />
+  const rest = useMemo(
+    () => (
+      <FlashList
+        ref={list}
+        data={scrolled?.slice(firstCount)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <SearchResult photo={item} terms={scrolledTerms} onOpen={onOpen} />
+        )}
+        onScroll={onScroll}
+        maintainVisibleContentPosition={keepsNoPosition}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={Header}
+      />
+    ),
+    [scrolled, scrolledTerms, firstCount, onOpen, onScroll],
   );
+  const firstRows =
+    found.length > 0 ? (
+      found
+        .slice(0, firstCount)
+        .map((photo, position) => (
+          <SearchResult key={position} photo={photo} terms={terms} onOpen={onOpen} />
+        ))
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title={t('stories.search.noneTitle')}
+        body={t('stories.search.noneBody')}
+      />
+    );
+  return <FirstRows value={firstRows}>{rest}</FirstRows>;
 });

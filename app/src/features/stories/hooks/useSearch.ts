@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { LibraryPhoto } from '@/features/library';
 
-import { searchEntries, searchPhotos, searchTerms } from '../search/search-index';
+import { createSearch, searchTerms } from '../search/search-index';
 
 export interface Search {
   terms: string[];
@@ -17,11 +17,8 @@ export function useSearch(
   isExpected: boolean,
 ): Search {
   const needsKeys = isExpected || query !== '';
-  const entries = useMemo(() => (needsKeys ? searchEntries(photos) : []), [photos, needsKeys]);
+  const search = useMemo(() => createSearch(needsKeys ? photos : []), [photos, needsKeys]);
   const terms = useMemo(() => searchTerms(query), [query]);
-  const found = useMemo(
-    () => (terms.length > 0 ? searchPhotos(entries, query) : null),
-    [entries, terms, query],
-  );
+  const found = useMemo(() => (terms.length > 0 ? search(query) : null), [search, terms, query]);
   return { terms, found };
 }

@@ -16,7 +16,7 @@ export interface SearchablePhoto extends DatedPhoto {
   fileName: string | null;
 }
 
-export interface SearchEntry<Photo> {
+interface SearchEntry<Photo> {
   photo: Photo;
   key: string;
   date: DateParts;
@@ -25,7 +25,7 @@ export interface SearchEntry<Photo> {
 /** A photo is replaced, never changed, so its entry lasts exactly as long as it does. */
 const entries = new WeakMap<SearchablePhoto, Omit<SearchEntry<unknown>, 'photo'>>();
 
-export function searchEntries<Photo extends SearchablePhoto>(
+function searchEntries<Photo extends SearchablePhoto>(
   photos: readonly Photo[],
 ): SearchEntry<Photo>[] {
   return photos.map((photo) => {
@@ -46,19 +46,37 @@ export function searchTerms(query: string): string[] {
 }
 
 /** A photo matches when each word is in its text or its date, or the query is a date that holds it. */
-export function searchPhotos<Photo>(index: readonly SearchEntry<Photo>[], query: string): Photo[] {
-  const terms = searchTerms(query).map((text) => ({ text, isInDate: dateTest(text) }));
-  if (terms.length === 0) return [];
-  const periods = readTypedDate(query).map(dateParts);
+export function createSearch<Photo extends SearchablePhoto>(
+  photos: readonly Photo[],
+): (query: string) => Photo[] {
+  const index = searchEntries(photos);
+  let latest = { term: '', found: index };
 
-  const found: Photo[] = [];
-  for (const { photo, key, date } of index) {
-    if (
-      terms.every(({ text, isInDate }) => isInDate?.(date) || key.includes(text)) ||
-      periods.some((period) => isWithin(date, period))
-    ) {
-      found.push(photo);
+  function matching(
+    among: SearchEntry<Photo>[],
+    term: string,
+    periods: DateParts[],
+  ): SearchEntry<Photo>[] {
+    const isInDate = dateTest(term);
+    if (!isInDate && periods.length === 0) {
+      // One more letter can only narrow the photos whose text holds a word.
+      const candidates = among === index && term.includes(latest.term) ? latest.found : among;
+      const found = candidates.filter(({ key }) => key.includes(term));
+      if (among === index) latest = { term, found };
+      return found;
     }
+    return among.filter(
+      ({ key, date }) =>
+        isInDate?.(date) || key.includes(term) || periods.some((period) => isWithin(date, period)),
+    );
   }
-  return found;
+
+  return (query) => {
+    const periods = readTypedDate(query).map(dateParts);
+    const terms = searchTerms(query);
+    if (terms.length === 0) return [];
+    return terms
+      .reduce((among, term) => matching(among, term, periods), index)
+      .map(({ photo }) => photo);
+  };
 }

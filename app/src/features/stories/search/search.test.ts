@@ -1,14 +1,14 @@
 import { partialDate } from '@family/core';
 
 import { excerptOf } from './excerpt';
-import { searchEntries, searchPhotos, searchTerms } from './search-index';
+import { createSearch, searchTerms } from './search-index';
 
 function photo(id, { story = null, fileName = null, date = { year: 2020, month: 1, day: 2 } }) {
   const { date: takenAt, precision: takenAtPrecision } = partialDate(date);
   return { id, story, fileName, takenAt, takenAtPrecision, fileDate: null, addedOn: '2024-01-01' };
 }
 
-const library = searchEntries([
+const library = [
   photo('sylhet', { story: 'সিলেটের চা বাগানে, ১৯৭১ সালে।' }),
   photo('mother', { story: 'মা রান্না করছেন।' }),
   photo('may', { story: 'মে দিবস', date: { year: 1990, month: 5 } }),
@@ -18,7 +18,7 @@ const library = searchEntries([
   photo('july', { date: { year: 1985, month: 7, day: 6 } }),
   photo('named', { fileName: 'বি\u09dfে.jpg' }),
   photo('sudden', { story: 'হঠা\u09a4\u09cd\u200d বৃষ্টি (a+b)' }),
-]);
+];
 
 test.each([
   ['সিলেট', ['sylhet']],
@@ -41,7 +41,12 @@ test.each([
   ['rain 1985', []],
   [' ', []],
 ])('%j finds %j', (query, ids) => {
-  expect(searchPhotos(library, query).map(({ id }) => id)).toEqual(ids);
+  expect(createSearch(library)(query).map(({ id }) => id)).toEqual(ids);
+
+  const search = createSearch(library);
+  const typed = [...query].map((_, index) => query.slice(0, index + 1));
+  for (const soFar of [...typed, ...typed.toReversed()])
+    expect(search(soFar)).toEqual(createSearch(library)(soFar));
 });
 
 const marked = (text, query) =>
