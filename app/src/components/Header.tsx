@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.xs },
   right: {
     minWidth: size.touch,
     flexDirection: 'row',

@@ -14,6 +14,7 @@ export type RootStackParams = {
   Welcome: undefined;
   SignUp: undefined;
   ResetPassword: undefined;
+  NewPassword: undefined;
   FirstAiConsent: undefined;
   AiConsent: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import {
   AiConsentScreen,
   FirstAiConsentScreen,
+  NewPasswordScreen,
   ResetPasswordScreen,
   SignUpScreen,
   useProfileRefresh,
@@ -18,6 +19,7 @@ import {
 } from '@/features/campfires';
 import { DeleteAccountScreen } from '@/features/settings';
 import { DateRunScreen, NeedsDateScreen, PhotoScreen } from '@/features/timeline';
+import { useReducedMotion } from '@/lib/reduced-motion';
 import type { RootStackParams } from '@/lib/routes';
 
 import { HiddenWhenCovered } from './HiddenWhenCovered';
@@ -36,10 +38,11 @@ const screenOptions: StackNavigationOptions = {
 export function RootStack(): ReactElement {
   const userId = useSession((session) => session.user?.id);
   const isNewUser = useSession((session) => session.isNewUser);
+  const isStill = useReducedMotion();
   useProfileRefresh();
   return (
     <Stack.Navigator
-      screenOptions={screenOptions}
+      screenOptions={isStill ? { ...screenOptions, animation: 'none' } : screenOptions}
       screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
     >
       {!userId && (
@@ -47,6 +50,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
           <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
         </Stack.Group>
       )}
       {userId && isNewUser && (

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { CampfiresScreen } from '@/features/campfires';
+import { CampfiresScreen, useUnsentEntryCount } from '@/features/campfires';
 import { InsightScreen } from '@/features/insight';
 import { SettingsScreen } from '@/features/settings';
 import { PhotosScreen } from '@/features/timeline';
@@ -12,10 +13,16 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+function Settings(): ReactElement {
+  return <SettingsScreen unsentEntryCount={useUnsentEntryCount()} />;
+}
+
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      // In a browser each tab that was visited is then a step of Back.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
       // As in the root stack: a detached list would mount every row.
@@ -24,7 +31,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Photos" component={PhotosScreen} />
       <Tab.Screen name="Campfires" component={CampfiresScreen} />
       <Tab.Screen name="Insight" component={InsightScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings" component={Settings} />
     </Tab.Navigator>
   );
 }

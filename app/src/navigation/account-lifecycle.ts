@@ -10,9 +10,9 @@ import { removeSavedArchive } from '@/platform/save-archive';
 import { forgetImages } from '@/platform/server-images';
 import { tokenStore } from '@/platform/token';
 
-function open(userId: string): void {
+async function open(userId: string): Promise<void> {
   openLibrary(userId);
-  openCampfires(userId);
+  await openCampfires(userId);
 }
 
 /** Stops all work for the account, and keeps what it has stored, but for its images. */

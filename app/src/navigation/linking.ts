@@ -1,13 +1,16 @@
 /** Each screen's address in a browser, which gives Back, Forward and reload their meaning. */
 
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
 import type { RootStackParams } from '@/lib/routes';
 
+import { withScreensBehind } from './screens-behind';
+
 export const linking: LinkingOptions<RootStackParams> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
+  getStateFromPath: (path, config) => withScreensBehind(getStateFromPath(path, config)),
   config: {
     path: 'app',
     // A screen opened by its address still has the tabs to go back to.
@@ -16,6 +19,7 @@ export const linking: LinkingOptions<RootStackParams> = {
       Welcome: 'welcome',
       SignUp: 'sign-up',
       ResetPassword: 'reset-password',
+      NewPassword: 'new-password',
       FirstAiConsent: 'start',
       Tabs: {
         screens: {

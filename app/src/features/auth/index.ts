@@ -1,6 +1,8 @@
-export { NameField } from './components/NameField';
-export { useProfileEdit, useProfileRefresh } from './hooks/useProfile';
+export { NameField, nameProblem } from './components/NameField';
+export { refreshProfile, useProfileEdit, useProfileRefresh } from './hooks/useProfile';
+export { useSubmit } from './hooks/useSubmit';
 export { AiConsentScreen, FirstAiConsentScreen } from './screens/AiConsentScreen';
+export { NewPasswordScreen } from './screens/NewPasswordScreen';
 export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 export { SignUpScreen } from './screens/SignUpScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';

@@ -1,7 +1,7 @@
 export { HostedWarning } from './components/HostedWarning';
-export { closeCampfires, openCampfires } from './open-campfires';
+export { closeCampfires, openCampfires, wipeCampfires } from './open-campfires';
 export { AddToCampfireScreen } from './screens/AddToCampfireScreen';
 export { CampfireDetailsScreen } from './screens/CampfireDetailsScreen';
 export { CampfireScreen } from './screens/CampfireScreen';
 export { CampfiresScreen } from './screens/CampfiresScreen';
-export { wipeCampfires } from './store/stored-queries';
+export { useUnsentEntryCount } from './store/drafts';

@@ -1,21 +1,29 @@
 import { QueryObserver } from '@tanstack/react-query';
 
 import { queryClient } from '@/lib/query-client';
+import { openRecords } from '@/platform/records';
+import type { Records } from '@/platform/records.types';
 
 import { stakeQuery } from './api/queries';
-import { useDrafts } from './store/drafts';
+import { openDrafts } from './store/stored-drafts';
 import { startStoring, stopStoring } from './store/stored-queries';
 
-let stopWatchingStake: (() => void) | undefined;
+let closers: (() => void | Promise<void>)[] = [];
 
-export function openCampfires(accountId: string): void {
-  startStoring(accountId);
+const recordsOf = (accountId: string): Records => openRecords(`campfires-${accountId}`);
+
+export async function openCampfires(accountId: string): Promise<void> {
+  const records = recordsOf(accountId);
+  startStoring(records);
   // Kept fresh without a screen, since a photo can be deleted before this tab is ever opened.
-  stopWatchingStake = new QueryObserver(queryClient, stakeQuery).subscribe(() => undefined);
+  const stopWatchingStake = new QueryObserver(queryClient, stakeQuery).subscribe(() => undefined);
+  closers = [stopWatchingStake, stopStoring, await openDrafts(records)];
 }
 
 export async function closeCampfires(): Promise<void> {
-  stopWatchingStake?.();
-  useDrafts.setState({}, true);
-  await stopStoring();
+  await Promise.all(closers.splice(0).map((close) => close()));
+}
+
+export function wipeCampfires(accountId: string): Promise<void> {
+  return recordsOf(accountId).erase();
 }

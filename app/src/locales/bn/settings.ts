@@ -17,6 +17,7 @@ export const settings = {
     edits: 'পাঠানো হয়নি এমন পরিবর্তন: {{number}}',
     drafts: 'গল্পের খসড়া: {{number}}',
     conflicts: 'দুই রকম লেখা আছে এমন গল্প: {{number}}',
+    entries: 'আসরের লেখার খসড়া: {{number}}',
   },
   signOutAnyway: 'তবুও সাইন আউট করুন',
   deleteAccount: 'অ্যাকাউন্ট মুছুন',

@@ -1,6 +1,7 @@
 export const insight = {
   lead: 'Look',
   accent: 'again',
+  today: "Today's reflection",
   intro: 'A few words about your newest photo, in a different voice each day.',
   generate: 'Generate',
   remaining: '{{left}} of {{limit}} left today',

@@ -17,6 +17,7 @@ export const settings = {
     edits: 'Changes not sent: {{number}}',
     drafts: 'Story drafts: {{number}}',
     conflicts: 'Stories with two versions: {{number}}',
+    entries: 'Campfire drafts: {{number}}',
   },
   signOutAnyway: 'Sign out anyway',
   deleteAccount: 'Delete account',

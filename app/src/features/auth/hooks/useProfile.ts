@@ -1,10 +1,7 @@
 import type { ProfileEdit } from '@family/core/contract';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+
+import { queryClient } from '@/lib/query-client';
 
 import { authApi } from '../api/auth-api';
 import { rememberProfile, useSession } from '../store/session';
@@ -25,13 +22,16 @@ export function useProfileRefresh(): void {
   });
 }
 
+export function refreshProfile(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [PROFILE] });
+}
+
 export function useProfileEdit(): UseMutationResult<void, Error, ProfileEdit> {
-  const queries = useQueryClient();
   return useMutation({
     async mutationFn(edit) {
       const user = await authApi.editProfile(edit);
       // A slow refresh would bring the old profile back.
-      await queries.cancelQueries({ queryKey: [PROFILE] });
+      await queryClient.cancelQueries({ queryKey: [PROFILE] });
       await rememberProfile(user);
     },
   });

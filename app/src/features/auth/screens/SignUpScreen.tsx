@@ -1,18 +1,16 @@
-import { emailProblem, limits, passwordProblem, requiredTextProblem } from '@family/core';
+import { emailProblem, passwordProblem } from '@family/core';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
-import { Header } from '@/components/Header';
-import { Headline } from '@/components/Headline';
-import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/lib/routes';
 
 import { authApi } from '../api/auth-api';
 import { EmailField } from '../components/EmailField';
-import { NameField } from '../components/NameField';
+import { FormPage } from '../components/FormPage';
+import { NameField, nameProblem } from '../components/NameField';
 import { PasswordField } from '../components/PasswordField';
 import { useSubmit } from '../hooks/useSubmit';
 import { beginSession, useSession } from '../store/session';
@@ -26,15 +24,18 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   const passwordInput = useRef<ComponentRef<typeof TextInput>>(null);
   const form = useSubmit(
     {
-      name: requiredTextProblem(displayName.trim(), limits.displayNameLength),
+      name: nameProblem(displayName),
       email: emailProblem(email),
       password: passwordProblem(password),
     },
     () => authApi.signUp({ displayName, email, password }).then(beginSession),
   );
   return (
-    <Screen dark scroll header={<Header onBack={() => navigation.popTo('Welcome')} />}>
-      <Headline lead={t('auth.signUpLead')} accent={t('auth.signUpAccent')} />
+    <FormPage
+      lead={t('auth.signUpLead')}
+      accent={t('auth.signUpAccent')}
+      onBack={() => navigation.popTo('Welcome')}
+    >
       <NameField
         value={displayName}
         onChangeText={setDisplayName}
@@ -62,6 +63,6 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         busy={form.busy}
         testID="sign-up"
       />
-    </Screen>
+    </FormPage>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Headline } from '@/components/Headline';
@@ -9,6 +9,7 @@ import { LanguageSwitch } from '@/components/LanguageSwitch';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/lib/routes';
+import { useTextScale } from '@/lib/text-scale';
 import { space } from '@/lib/tokens';
 
 import { GoogleButton } from '../components/GoogleButton';
@@ -22,8 +23,12 @@ const openingLines = {
   signedOut: 'auth.tagline',
 } as const;
 
+/** A shorter screen needs its height for the form. */
+const ROOM_FOR_PRINTS = 700;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const height = useWindowDimensions().height / useTextScale();
   const ending = useSession((session) => session.ending);
   // Autofill would fill a covered form in place of the one in front.
   const isInFront = useIsFocused();
@@ -35,7 +40,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         </Text>
         <LanguageSwitch />
       </View>
-      <Prints />
+      {height >= ROOM_FOR_PRINTS && <Prints />}
       <View style={styles.words}>
         <Headline variant="display" lead={t('auth.welcomeLead')} accent={t('auth.welcomeAccent')} />
         <Text tone="secondary">{t(openingLines[ending ?? 'signedOut'])}</Text>
@@ -63,9 +68,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  wordmark: { flex: 1 },
-  words: { gap: space.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  wordmark: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  words: { marginTop: 'auto', gap: space.sm },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import { PhotoImage, usePhoto } from '@/features/library';
+import { Text } from '@/components/Text';
+import { PhotoImage, useLibrary, usePhoto } from '@/features/library';
 import { radius, size, space } from '@/lib/tokens';
 
 import { changeDraft, type Draft, type DraftPlace } from '../store/drafts';
@@ -21,12 +22,18 @@ export function Attachment({
   const { t } = useTranslation();
   const chosen = usePhoto(draft.photoId ?? '');
   const kept = draft.photoId === undefined ? place.entry?.photo : null;
+  const isLoaded = useLibrary((library) => library.hasSynced);
   if (!draft.photoId && !kept) return null;
   const story = chosen?.story;
   return (
     <View style={styles.row}>
       {chosen && <PhotoImage key={chosen.id} photo={chosen} size="thumb" style={styles.image} />}
       {kept && <SharedImage photo={kept} size="thumb" contentFit="cover" style={styles.image} />}
+      {!chosen && !kept && isLoaded && (
+        <Text variant="small" tone="danger">
+          {t('campfires.photoRemoved')}
+        </Text>
+      )}
       <IconButton
         icon="close-circle-outline"
         label={t('campfires.detach')}

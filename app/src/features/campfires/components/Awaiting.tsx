@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { color, space } from '@/lib/tokens';
+import { Loading } from '@/components/Loading';
 
 import { refreshCampfires } from '../api/queries';
 import { useProblemText } from '../hooks/useProblemText';
@@ -13,14 +12,7 @@ import { useProblemText } from '../hooks/useProblemText';
 export function Awaiting({ error }: { error: Error | null }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  if (!error)
-    return (
-      <ActivityIndicator
-        color={color.ink}
-        aria-label={t('common.loading')}
-        style={{ flexGrow: 1, padding: space.xl }}
-      />
-    );
+  if (!error) return <Loading />;
   return (
     <EmptyState icon="cloud-offline-outline" title={problemText(error)}>
       <Button compact label={t('common.retry')} onPress={() => void refreshCampfires()} />

@@ -3,28 +3,39 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyPage } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 
 import { useCampfire } from '../hooks/useCampfire';
 import { Awaiting } from './Awaiting';
+import { UnsentDrafts } from './UnsentDrafts';
 
 interface Props {
   campfireId: string;
+  /** Replaces the campfire's own in the header. */
+  title?: string;
   actions?: ReactNode;
   scroll?: boolean;
   children: (campfire: Campfire) => ReactNode;
 }
 
 /** A screen about one campfire, which may still be loading or be gone. */
-export function CampfireFrame({ campfireId, actions, scroll, children }: Props): ReactElement {
+export function CampfireFrame({
+  campfireId,
+  title,
+  actions,
+  scroll,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: campfire, error, isFetching } = useCampfire(campfireId);
   const absence =
     campfire === null && !isFetching ? (
-      <EmptyState icon="lock-closed-outline" title={t('campfires.gone')} />
+      <EmptyPage icon="lock-closed-outline" title={t('campfires.gone')} testID="campfire-gone">
+        <UnsentDrafts campfireId={campfireId} />
+      </EmptyPage>
     ) : (
       <Awaiting error={error} />
     );
@@ -32,7 +43,11 @@ export function CampfireFrame({ campfireId, actions, scroll, children }: Props):
     <Screen
       scroll={scroll}
       header={
-        <Header title={campfire?.title} onBack={navigation.goBack} right={campfire && actions} />
+        <Header
+          title={title ?? campfire?.title}
+          onBack={navigation.goBack}
+          right={campfire && actions}
+        />
       }
     >
       {campfire ? children(campfire) : absence}

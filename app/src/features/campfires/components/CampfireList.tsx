@@ -8,17 +8,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { Sheet } from '@/components/Sheet';
+import { Row } from '@/components/Row';
 import { useFormat } from '@/lib/format';
+import { useTextScale } from '@/lib/text-scale';
 import { size, space } from '@/lib/tokens';
 
 import { listQuery, putCampfire } from '../api/queries';
 import { useRefresh } from '../hooks/useRefresh';
 import { Awaiting } from './Awaiting';
-import { ChoiceCard } from './ChoiceCard';
-import { JoinForm } from './JoinForm';
-import { LightForm } from './LightForm';
 import { StaleNote } from './StaleNote';
+import { StartSheet, type StartStep } from './StartSheet';
 import { subjectIcons } from './subject-icons';
 
 interface Props {
@@ -27,13 +26,16 @@ interface Props {
   onOpen: (campfireId: string) => void;
 }
 
+const HEADING_WIDTH = 160;
+
 export function CampfireList({ heading, onlyLit, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { bottom } = useSafeAreaInsets();
   const { data, error } = useQuery(listQuery);
+  const textScale = useTextScale();
   const refresh = useRefresh();
-  const [step, setStep] = useState<'start' | 'light' | 'join' | null>(null);
+  const [step, setStep] = useState<StartStep | null>(null);
 
   function enter(campfire: Campfire): void {
     putCampfire(campfire);
@@ -55,16 +57,22 @@ export function CampfireList({ heading, onlyLit, onOpen }: Props): ReactElement 
       icon="chatbubbles-outline"
       title={t('campfires.emptyTitle')}
       body={t('campfires.emptyBody')}
+      testID="no-campfires"
     >
-      <Button label={t('campfires.light')} onPress={() => setStep('light')} />
-      <Button kind="secondary" label={t('campfires.join')} onPress={() => setStep('join')} />
+      <Button style={styles.action} label={t('campfires.light')} onPress={() => setStep('light')} />
+      <Button
+        style={styles.action}
+        kind="secondary"
+        label={t('campfires.join')}
+        onPress={() => setStep('join')}
+      />
     </EmptyState>
   );
 
-  return (
-    <View style={styles.column}>
+  const top = (
+    <>
       <View style={styles.top}>
-        <View style={styles.heading}>{heading}</View>
+        <View style={[styles.heading, { flexBasis: HEADING_WIDTH * textScale }]}>{heading}</View>
         <IconButton
           icon="refresh-outline"
           label={t('campfires.refresh')}
@@ -80,58 +88,44 @@ export function CampfireList({ heading, onlyLit, onOpen }: Props): ReactElement 
         />
       </View>
       <StaleNote error={data ? error : null} />
+    </>
+  );
+
+  return (
+    <View style={styles.column}>
       <FlatList
         {...refresh}
         data={data?.campfires.filter(({ state }) => !onlyLit || state === 'lit')}
         renderItem={({ item }) => (
-          <ChoiceCard
+          <Row
+            strong
             icon={subjectIcons[item.subjectType]}
-            title={item.title}
-            hint={summaryOf(item)}
+            label={item.title}
+            detail={summaryOf(item)}
             onPress={() => onOpen(item.id)}
             testID="campfire"
           />
         )}
+        ListHeaderComponent={top}
         ListEmptyComponent={data ? empty : <Awaiting error={error} />}
         contentContainerStyle={[styles.list, { paddingBottom: bottom + space.lg }]}
       />
-      <Sheet
-        visible={step !== null}
-        title={t(`campfires.${step ?? 'start'}`)}
-        onClose={() => setStep(null)}
-      >
-        {step === 'start' && (
-          <>
-            <ChoiceCard
-              icon="chatbubbles-outline"
-              title={t('campfires.light')}
-              hint={t('campfires.lightHint')}
-              onPress={() => setStep('light')}
-            />
-            <ChoiceCard
-              icon="key-outline"
-              title={t('campfires.join')}
-              hint={t('campfires.joinHint')}
-              onPress={() => setStep('join')}
-            />
-          </>
-        )}
-        {step === 'light' && <LightForm onLit={enter} />}
-        {step === 'join' && <JoinForm onJoined={enter} />}
-      </Sheet>
+      {step && <StartSheet step={step} onStep={setStep} onEntered={enter} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: size.reading, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: size.form, alignSelf: 'center' },
   top: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: space.xs,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.lg,
+    paddingVertical: space.md,
   },
-  heading: { flex: 1 },
-  list: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter },
+  heading: { flexGrow: 1, flexShrink: 1 },
+  list: { flexGrow: 1, paddingHorizontal: space.gutter },
+  action: { alignSelf: 'stretch' },
 });

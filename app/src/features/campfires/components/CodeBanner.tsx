@@ -1,12 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { notify } from '@/components/notify';
 import { Text } from '@/components/Text';
 import { color, radius, space } from '@/lib/tokens';
+
+import { CopyButton } from './CopyButton';
 
 interface Props {
   title: string;
@@ -18,10 +18,6 @@ interface Props {
 export function CodeBanner({ title, code, children }: Props): ReactElement {
   const { t } = useTranslation();
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
-
-  async function copy(): Promise<void> {
-    if (await setStringAsync(code)) notify({ kind: 'success', title: t('campfires.copied') });
-  }
 
   function share(): void {
     // A browser rejects when the person closes its share sheet.
@@ -36,6 +32,7 @@ export function CodeBanner({ title, code, children }: Props): ReactElement {
       <Text
         variant="title"
         selectable
+        maxFontSizeMultiplier={1.1}
         aria-label={Platform.OS === 'web' ? undefined : [...code].join(' ')}
         style={styles.code}
         testID="invite-code"
@@ -46,13 +43,7 @@ export function CodeBanner({ title, code, children }: Props): ReactElement {
         {canShare && (
           <Button compact icon="share-outline" label={t('campfires.share')} onPress={share} />
         )}
-        <Button
-          compact
-          kind="secondary"
-          icon="copy-outline"
-          label={t('campfires.copy')}
-          onPress={() => void copy()}
-        />
+        <CopyButton text={code} />
         {children}
       </View>
     </View>
@@ -61,12 +52,13 @@ export function CodeBanner({ title, code, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   banner: {
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: space.md,
     padding: space.lg,
     borderRadius: radius.lg,
     backgroundColor: color.field,
   },
-  code: { letterSpacing: 6 },
+  code: { letterSpacing: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
 });

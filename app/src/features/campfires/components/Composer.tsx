@@ -1,7 +1,7 @@
 import { entryKinds, limits, requiredTextProblem, textLength } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
@@ -11,7 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useConnectivity } from '@/lib/connectivity';
-import { color, size, space } from '@/lib/tokens';
+import { space } from '@/lib/tokens';
 
 import { useChange } from '../hooks/useChange';
 import {
@@ -24,6 +24,7 @@ import {
 } from '../store/drafts';
 import { Attachment } from './Attachment';
 import { PhotoChooser } from './PhotoChooser';
+import { SendButton } from './SendButton';
 
 interface Props {
   place: DraftPlace;
@@ -31,30 +32,23 @@ interface Props {
   onDone: () => void;
 }
 
-const CHARACTERS_IN_A_LINE = 25;
-const MOST_LINES = 5;
+const MOST_OF_THE_SCREEN = 0.2;
 
-/** A phone's field grows by itself, and a browser's does not. */
-const browserRows = (text: string): object | undefined =>
-  Platform.select({
-    web: {
-      rows: Math.min(
-        MOST_LINES,
-        text.split('\n').length + Math.floor(text.length / CHARACTERS_IN_A_LINE),
-      ),
-    },
-  });
+/** A phone's field grows by itself. A browser too old to do so falls back on `rows`. */
+const growing = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 export function Composer({ place, onDone }: Props): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const online = useConnectivity((state) => state.online);
   const draft = useDrafts(useShallow((drafts) => draftAt(place, drafts)));
   const change = useChange();
   const [isChoosing, setChoosing] = useState(false);
-  const problem = requiredTextProblem(draft.text.trim(), limits.entryLength);
+  const words = draft.text.trim();
+  const problem = requiredTextProblem(words, limits.entryLength);
   const lengthError =
     problem === 'text_too_long'
-      ? t('campfires.tooLong', { length: textLength(draft.text.trim()), limit: limits.entryLength })
+      ? t('campfires.tooLong', { length: textLength(words), limit: limits.entryLength })
       : null;
 
   function stopEditing(): void {
@@ -78,27 +72,8 @@ export function Composer({ place, onDone }: Props): ReactElement {
         </View>
       )}
       <Attachment place={place} draft={draft} />
-      <TextField
-        {...browserRows(draft.text)}
-        multiline
-        hideLabel
-        label={t(`campfires.placeholders.${draft.kind}`)}
-        placeholder={t(`campfires.placeholders.${draft.kind}`)}
-        value={draft.text}
-        onChangeText={(text) => changeDraft(place, { text })}
-        readOnly={!!place.entry && change.busy}
-        error={lengthError}
-        style={styles.input}
-        testID="entry-input"
-      />
-      <ErrorText>{online ? change.failure : t('common.offline')}</ErrorText>
       <View style={styles.row}>
-        <IconButton
-          icon="image-outline"
-          label={t('campfires.attach')}
-          onPress={() => setChoosing(true)}
-        />
-        <View role="radiogroup" style={[styles.row, styles.wide, styles.kinds]}>
+        <View role="radiogroup" aria-label={t('campfires.kind')} style={[styles.row, styles.wide]}>
           {entryKinds.map((kind) => (
             <Chip
               key={kind}
@@ -108,30 +83,45 @@ export function Composer({ place, onDone }: Props): ReactElement {
             />
           ))}
         </View>
-        <Button
-          compact
-          label={t('campfires.send')}
+        <IconButton
+          icon="image-outline"
+          label={t('campfires.attach')}
+          onPress={() => setChoosing(true)}
+          testID="add-entry-photo"
+        />
+      </View>
+      <View style={[styles.row, styles.writing]}>
+        <View style={styles.wide}>
+          <TextField
+            {...Platform.select<object>({ web: { rows: words ? 3 : 1 } })}
+            multiline
+            hideLabel
+            label={t(`campfires.placeholders.${draft.kind}`)}
+            placeholder={t(`campfires.placeholders.${draft.kind}`)}
+            value={draft.text}
+            onChangeText={(text) => changeDraft(place, { text })}
+            readOnly={!!place.entry && change.busy}
+            style={[growing, { maxHeight: height * MOST_OF_THE_SCREEN }]}
+            testID="entry-input"
+          />
+        </View>
+        <SendButton
           disabled={!online || problem !== null}
           busy={change.busy}
           onPress={() => change.run(() => sendDraft(place).then(onDone))}
-          testID="send-entry"
         />
       </View>
+      <ErrorText>
+        {online ? (lengthError ?? (words && change.failure)) : t('common.offline')}
+      </ErrorText>
       {isChoosing && <PhotoChooser onChoose={attach} onClose={() => setChoosing(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  composer: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderTopWidth: size.hairline,
-    borderTopColor: color.hairline,
-  },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  composer: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  writing: { alignItems: 'flex-end' },
   wide: { flex: 1 },
-  kinds: { flexWrap: 'wrap' },
-  input: { maxHeight: 140 },
 });

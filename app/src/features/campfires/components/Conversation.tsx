@@ -1,23 +1,25 @@
 import type { Campfire, Entry } from '@family/core/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyPage } from '@/components/EmptyState';
+import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
-import { size, space } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 import { KeyboardAvoidingView, useIsKeyboardOpen } from '@/platform/keyboard';
 
 import { feedQuery } from '../api/queries';
-import { draftAt } from '../store/drafts';
+import { draftsIn, settleDraft } from '../store/drafts';
 import { Awaiting } from './Awaiting';
 import { CodeBanner } from './CodeBanner';
 import { Composer } from './Composer';
 import { Feed } from './Feed';
 import { StaleNote } from './StaleNote';
+import { UnsentDrafts } from './UnsentDrafts';
 
 /** A campfire's entries, with the composer under them. */
 export function Conversation({ campfire }: { campfire: Campfire }): ReactElement {
@@ -26,28 +28,30 @@ export function Conversation({ campfire }: { campfire: Campfire }): ReactElement
   const isTyping = useIsKeyboardOpen();
   const { data: feed, error } = useQuery(feedQuery(campfire.id));
   const list = useRef<FlashListRef<Entry>>(null);
-  const [edited, setEdited] = useState<Entry>();
+  const unfinishedEdit = (): Entry | undefined =>
+    draftsIn(campfire.id).find(({ entry }) => entry)?.entry;
+  const [edited, setEdited] = useState(unfinishedEdit);
   const place = { campfireId: campfire.id, entry: edited };
   const isLit = campfire.state === 'lit';
-  const unsentText = isLit ? '' : draftAt(place).text;
+
+  // A post whose answer was lost shows up here, and what is typed next must not replace it.
+  useEffect(() => feed?.entries.forEach(settleDraft), [feed]);
 
   function finishWriting(): void {
-    if (edited) setEdited(undefined);
+    if (edited) setEdited(unfinishedEdit());
     else list.current?.scrollToEnd({ animated: false });
   }
 
   const empty = (
-    <ScrollView contentContainerStyle={styles.empty}>
-      <EmptyState
-        icon="chatbubbles-outline"
-        title={t('campfires.noEntries')}
-        body={isLit ? t('campfires.noEntriesBody') : undefined}
-      >
-        {isLit && campfire.inviteCode && (
-          <CodeBanner title={campfire.title} code={campfire.inviteCode} />
-        )}
-      </EmptyState>
-    </ScrollView>
+    <EmptyPage
+      icon="chatbubbles-outline"
+      title={t('campfires.noEntries')}
+      body={isLit ? t('campfires.noEntriesBody') : undefined}
+    >
+      {isLit && campfire.inviteCode && (
+        <CodeBanner title={campfire.title} code={campfire.inviteCode} />
+      )}
+    </EmptyPage>
   );
 
   return (
@@ -62,7 +66,7 @@ export function Conversation({ campfire }: { campfire: Campfire }): ReactElement
             empty
           ))}
       </View>
-      <View style={{ paddingBottom: isTyping ? 0 : bottom }}>
+      <Pinned style={[styles.foot, { marginBottom: isTyping ? 0 : bottom }]}>
         {isLit ? (
           <Composer key={edited?.id} place={place} onDone={finishWriting} />
         ) : (
@@ -70,14 +74,10 @@ export function Conversation({ campfire }: { campfire: Campfire }): ReactElement
             <Text variant="small" tone="secondary" centered>
               {t('errors.campfire_closed')}
             </Text>
-            {!!unsentText && (
-              <Text selectable numberOfLines={6}>
-                {unsentText}
-              </Text>
-            )}
+            <UnsentDrafts campfireId={campfire.id} />
           </View>
         )}
-      </View>
+      </Pinned>
     </KeyboardAvoidingView>
   );
 }
@@ -85,6 +85,11 @@ export function Conversation({ campfire }: { campfire: Campfire }): ReactElement
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: size.reading, alignSelf: 'center' },
   feed: { flex: 1 },
-  empty: { flexGrow: 1 },
-  closed: { gap: space.sm, padding: space.lg },
+  foot: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: size.hairline,
+    borderTopColor: color.hairline,
+  },
+  closed: { gap: space.sm, padding: space.sm },
 });

@@ -50,7 +50,7 @@ export function EntryRow({ entry, isOwn, onEnlarge, onEdit, onDelete }: Props): 
             <Touchable
               aria-label={t('campfires.photoBy', { name: authorName })}
               onPress={onEnlarge}
-              style={styles.photoFrame}
+              style={isMemory ? styles.widePhoto : styles.bubblePhoto}
             >
               <SharedImage
                 photo={photo}
@@ -81,6 +81,7 @@ export function EntryRow({ entry, isOwn, onEnlarge, onEdit, onDelete }: Props): 
             tone="secondary"
             label={t('campfires.editEntry')}
             onPress={onEdit}
+            testID="edit-entry"
           />
         )}
         {onDelete && (
@@ -109,7 +110,8 @@ const styles = StyleSheet.create({
   memory: { width: '100%', borderWidth: size.hairline, borderColor: color.hairline },
   bubble: { maxWidth: '80%', backgroundColor: color.field },
   ownBubble: { backgroundColor: color.ink },
-  photoFrame: { width: 260, maxWidth: '100%' },
+  widePhoto: { width: '100%', maxWidth: 360 },
+  bubblePhoto: { width: 260, maxWidth: '100%' },
   photo: { width: '100%', borderRadius: radius.sm },
   foot: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   facts: { flexShrink: 1 },

@@ -96,6 +96,7 @@ export function Feed({ campfire, feed, onEdit, ref }: Props): ReactElement {
         onStartReached={() => feed.more && !earlier.isPending && earlier.mutate()}
         ListHeaderComponent={top}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         testID="feed"
       />
       {enlarged?.photo && (

@@ -19,14 +19,24 @@ export function JoinForm({ onJoined }: { onJoined: (campfire: Campfire) => void 
   const { t } = useTranslation();
   const change = useChange();
   const [code, setCode] = useState('');
+  const [isPasteEmpty, setPasteEmpty] = useState(false);
   const isWhole = code.length === length;
 
   function type(text: string): void {
     setCode(readInviteCode(text).slice(0, length));
+    setPasteEmpty(false);
     if (change.failure) change.reset();
   }
 
+  async function paste(): Promise<void> {
+    // The person may refuse, and a browser on plain http has no clipboard to read.
+    const text = await getStringAsync().catch(() => '');
+    if (readInviteCode(text)) type(text);
+    else setPasteEmpty(true);
+  }
+
   function submit(): void {
+    setPasteEmpty(false);
     if (isWhole) change.run(() => campfiresApi.join(code).then(onJoined));
   }
 
@@ -46,7 +56,7 @@ export function JoinForm({ onJoined }: { onJoined: (campfire: Campfire) => void 
                 !!change.failure && styles.refused,
               ]}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.2}>
+              <Text variant="title" maxFontSizeMultiplier={1}>
                 {code.charAt(index)}
               </Text>
             </View>
@@ -66,13 +76,13 @@ export function JoinForm({ onJoined }: { onJoined: (campfire: Campfire) => void 
           testID="code-input"
         />
       </View>
-      <ErrorText>{change.failure}</ErrorText>
+      <ErrorText>{isPasteEmpty ? t('campfires.nothingToPaste') : change.failure}</ErrorText>
       <Button
         compact
         kind="quiet"
         icon="clipboard-outline"
         label={t('campfires.paste')}
-        onPress={() => void getStringAsync().then(type, console.warn)}
+        onPress={() => void paste()}
       />
       <Button
         label={t('campfires.join')}

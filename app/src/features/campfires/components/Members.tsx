@@ -37,7 +37,7 @@ export function Members({ campfireId }: { campfireId: string }): ReactElement {
   return (
     <View>
       {data.members.map((member) => (
-        <View key={member.userId} style={styles.row}>
+        <View key={member.userId} style={styles.row} testID="member">
           <Text style={styles.name}>{member.displayName}</Text>
           {member.role === 'host' ? (
             <Text variant="small" tone="secondary">
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingVertical: space.xs,
     borderBottomWidth: size.hairline,
     borderBottomColor: color.hairline,
   },

@@ -12,7 +12,7 @@ export function StaleNote({ error }: { error: Error | null }): ReactElement | nu
   const online = useConnectivity((state) => state.online);
   if (!error || !online) return null;
   return (
-    <View style={{ paddingHorizontal: space.gutter, paddingBottom: space.sm }}>
+    <View style={{ alignItems: 'center', padding: space.sm }}>
       <ErrorText>{errorText(error)}</ErrorText>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/lib/routes';
 
@@ -9,8 +10,9 @@ export function CampfireDetailsScreen({
   route,
   navigation,
 }: ScreenProps<'CampfireDetails'>): ReactElement {
+  const { t } = useTranslation();
   return (
-    <CampfireFrame scroll campfireId={route.params.campfireId}>
+    <CampfireFrame scroll title={t('campfires.details')} campfireId={route.params.campfireId}>
       {(campfire) => (
         <Details
           campfire={campfire}

@@ -4,7 +4,6 @@ import type { EntryPage } from '@family/core/contract';
 import type { QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '@/lib/query-client';
-import { openRecords } from '@/platform/records';
 import type { Records } from '@/platform/records.types';
 
 /** A feed has a row for each entry, since a whole one can outgrow a stored value. */
@@ -18,7 +17,6 @@ let stopListening: (() => void) | undefined;
 let writes = Promise.resolve();
 const alreadyStored = new WeakSet<Data>();
 
-const recordsOf = (accountId: string): Records => openRecords(`campfires-${accountId}`);
 const tableOf = (queryKey: QueryKey): string => queryKey.join('.');
 
 function rowsOf(data: Data | null): Map<string, unknown> {
@@ -43,8 +41,8 @@ async function store(into: Records, table: string, data: Data | null): Promise<v
 }
 
 /** From now on, data that reaches a campfire query is stored, and null erases what was. */
-export function startStoring(accountId: string): void {
-  const opened = (records = recordsOf(accountId));
+export function startStoring(opened: Records): void {
+  records = opened;
   stopListening = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const { queryKey, state } = event.query;
@@ -73,8 +71,4 @@ export async function restore(queryKey: QueryKey): Promise<void> {
   if (!data || !isWanted()) return;
   alreadyStored.add(data);
   queryClient.setQueryData(queryKey, data);
-}
-
-export function wipeCampfires(accountId: string): Promise<void> {
-  return recordsOf(accountId).erase();
 }

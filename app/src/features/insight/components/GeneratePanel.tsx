@@ -1,6 +1,6 @@
 import { limits } from '@family/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -14,15 +14,23 @@ import { useFormat } from '@/lib/format';
 
 import { useGenerate } from '../api/reflections-queries';
 
+interface Props {
+  remaining: number | undefined;
+  /** No reflection stands above it. */
+  isAlone: boolean;
+}
+
 /** The Generate button, or what has to happen before it can be used. */
-export function GeneratePanel({ remaining }: { remaining: number | undefined }): ReactElement {
+export function GeneratePanel({ remaining, isAlone }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
   const navigation = useNavigation();
   const hasConsent = useSession((session) => session.user?.aiConsent);
   const hasNoPhotos = useLibrary((library) => library.hasSynced && library.photos.length === 0);
-  const generate = useGenerate();
+  const { mutate, reset, isPending, error } = useGenerate();
+  // A failure from before consent changed no longer applies.
+  useEffect(() => reset(), [reset, hasConsent]);
 
   if (!hasConsent) {
     return (
@@ -51,14 +59,14 @@ export function GeneratePanel({ remaining }: { remaining: number | undefined }):
       </EmptyState>
     );
   }
-  return (
+  const controls = (
     <>
       <Button
         testID="generate"
         label={t(remaining === 0 ? 'insight.comeBack' : 'insight.generate')}
         disabled={remaining === 0}
-        busy={generate.isPending}
-        onPress={() => generate.mutate()}
+        busy={isPending}
+        onPress={() => mutate()}
       />
       {remaining !== undefined && (
         <Text variant="small" tone="secondary" centered aria-live="polite">
@@ -68,7 +76,13 @@ export function GeneratePanel({ remaining }: { remaining: number | undefined }):
           })}
         </Text>
       )}
-      <ErrorText>{generate.error && remaining !== 0 ? errorText(generate.error) : null}</ErrorText>
+      <ErrorText>{error && remaining !== 0 ? errorText(error) : null}</ErrorText>
     </>
+  );
+  if (!isAlone) return controls;
+  return (
+    <EmptyState icon="sparkles-outline" title={t('insight.today')} body={t('insight.intro')}>
+      {controls}
+    </EmptyState>
   );
 }

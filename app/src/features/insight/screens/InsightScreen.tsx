@@ -27,12 +27,8 @@ export function InsightScreen(): ReactElement {
   return (
     <Screen scroll testID="insight">
       <Headline lead={t('insight.lead')} accent={t('insight.accent')} />
-      {todays ? (
-        <ReflectionCard reflection={todays} isToday />
-      ) : (
-        <Text tone="secondary">{t('insight.intro')}</Text>
-      )}
-      <GeneratePanel remaining={current?.remaining} />
+      {todays && <ReflectionCard reflection={todays} isToday />}
+      <GeneratePanel remaining={current?.remaining} isAlone={!todays} />
       {error && !data && (
         <>
           <ErrorText>{errorText(error)}</ErrorText>
@@ -40,7 +36,7 @@ export function InsightScreen(): ReactElement {
         </>
       )}
       {earlier.length > 0 && (
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" testID="earlier-reflections">
           {t('insight.history')}
         </Text>
       )}

@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { notify } from '@/components/notify';
+import { Row } from '@/components/Row';
 import { useProfileEdit } from '@/features/auth';
 import { useErrorText } from '@/lib/error-text';
-import { color } from '@/lib/tokens';
 
-import { Row } from './Row';
-
-// A browser's switch has its own name for the thumb's colour when on.
-const thumb = { thumbColor: color.page, activeThumbColor: color.page };
+import { Toggle } from './Toggle';
 
 /** Turning it on goes through the explanation. Turning it off is one tap. */
 export function AiRow({ isAllowed }: { isAllowed: boolean }): ReactElement {
@@ -20,10 +16,10 @@ export function AiRow({ isAllowed }: { isAllowed: boolean }): ReactElement {
   const errorText = useErrorText();
   const edit = useProfileEdit();
 
-  function change(aiConsent: boolean): void {
-    if (aiConsent) return navigation.navigate('AiConsent');
+  function toggle(): void {
+    if (!isAllowed) return navigation.navigate('AiConsent');
     edit.mutate(
-      { aiConsent },
+      { aiConsent: false },
       {
         onError: (error) =>
           notify({ kind: 'error', title: t('settings.aiStillOn'), detail: errorText(error) }),
@@ -36,16 +32,12 @@ export function AiRow({ isAllowed }: { isAllowed: boolean }): ReactElement {
       icon="sparkles-outline"
       label={t('settings.ai')}
       detail={t(isAllowed ? 'settings.aiOn' : 'settings.aiOff')}
+      role="switch"
+      aria-checked={isAllowed}
+      onPress={toggle}
+      testID="ai-toggle"
     >
-      <Switch
-        aria-label={t('settings.ai')}
-        value={isAllowed}
-        onValueChange={change}
-        disabled={edit.isPending}
-        trackColor={{ true: color.ink, false: color.secondaryOnDark }}
-        {...thumb}
-        testID="ai-toggle"
-      />
+      <Toggle isOn={isAllowed} />
     </Row>
   );
 }

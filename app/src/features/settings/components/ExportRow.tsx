@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/Row';
 import { useExport } from '@/features/stories';
-
-import { Row } from './Row';
 
 export function ExportRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,50 +1,32 @@
-import { limits, requiredTextProblem } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
-import { NameField, useProfileEdit } from '@/features/auth';
-import { useErrorText } from '@/lib/error-text';
+import { NameField, nameProblem, useProfileEdit, useSubmit } from '@/features/auth';
 
 interface Props {
   current: string;
-  visible: boolean;
   onClose: () => void;
 }
 
-export function NameSheet({ current, visible, onClose }: Props): ReactElement {
+export function NameSheet({ current, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const [typed, setTyped] = useState<string | null>(null);
+  const [displayName, setDisplayName] = useState(current);
   const edit = useProfileEdit();
-  const displayName = typed ?? current;
-  const fieldProblem = requiredTextProblem(displayName.trim(), limits.displayNameLength);
-  const problem = fieldProblem ?? edit.error;
-
-  function save(): void {
-    if (fieldProblem) return;
-    edit.mutate(
-      { displayName },
-      {
-        onSuccess() {
-          setTyped(null);
-          onClose();
-        },
-      },
-    );
-  }
-
+  const form = useSubmit({ name: nameProblem(displayName) }, () =>
+    edit.mutateAsync({ displayName }).then(onClose),
+  );
   return (
-    <Sheet visible={visible} onClose={onClose} title={t('settings.changeName')}>
+    <Sheet visible onClose={onClose} title={t('settings.changeName')}>
       <NameField
         value={displayName}
-        onChangeText={setTyped}
-        error={problem && errorText(problem)}
+        onChangeText={setDisplayName}
+        error={form.errorOf('name') ?? form.failure}
         enterKeyHint="done"
-        onSubmitEditing={save}
+        onSubmitEditing={form.submit}
       />
-      <Button label={t('common.save')} onPress={save} busy={edit.isPending} testID="save-name" />
+      <Button label={t('common.save')} onPress={form.submit} busy={form.busy} testID="save-name" />
     </Sheet>
   );
 }

@@ -4,12 +4,12 @@ import { confirm } from '@/components/confirm';
 import { signOut } from '@/features/auth';
 import { useUnsentWork } from '@/features/library';
 
-const kinds = ['photos', 'edits', 'drafts', 'conflicts'] as const;
+const kinds = ['photos', 'edits', 'drafts', 'conflicts', 'entries'] as const;
 
 /** Signing out wipes this device's copy, so it first counts whatever is kept nowhere else. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(unsentEntryCount: number): () => Promise<void> {
   const { t } = useTranslation();
-  const unsent = useUnsentWork();
+  const unsent = { ...useUnsentWork(), entries: unsentEntryCount };
   return async () => {
     const counts = kinds
       .filter((kind) => unsent[kind] > 0)

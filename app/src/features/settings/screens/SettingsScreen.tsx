@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Headline } from '@/components/Headline';
 import { LanguageSwitch } from '@/components/LanguageSwitch';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useSession } from '@/features/auth';
@@ -13,15 +14,19 @@ import { space } from '@/lib/tokens';
 import { AiRow } from '../components/AiRow';
 import { ExportRow } from '../components/ExportRow';
 import { NameSheet } from '../components/NameSheet';
-import { Row } from '../components/Row';
 import { useSignOut } from '../hooks/useSignOut';
 
-export function SettingsScreen(): ReactElement | null {
+interface Props {
+  /** Campfire drafts, which signing out would erase. */
+  unsentEntryCount: number;
+}
+
+export function SettingsScreen({ unsentEntryCount }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useSession((session) => session.user);
   const [isNaming, setNaming] = useState(false);
-  const signOut = useSignOut();
+  const signOut = useSignOut(unsentEntryCount);
   if (!user) return null;
   return (
     <Screen scroll>
@@ -57,12 +62,13 @@ export function SettingsScreen(): ReactElement | null {
         />
         <Row
           icon="trash-outline"
+          tone="danger"
           label={t('settings.deleteAccount')}
           onPress={() => navigation.navigate('DeleteAccount')}
           testID="delete-account"
         />
       </View>
-      <NameSheet current={user.displayName} visible={isNaming} onClose={() => setNaming(false)} />
+      {isNaming && <NameSheet current={user.displayName} onClose={() => setNaming(false)} />}
     </Screen>
   );
 }
