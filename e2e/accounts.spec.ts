@@ -3,15 +3,8 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { createAccount, expect, newCredentials, signIn, test } from './support';
-
-const press = (page: Page, testId: string) => page.getByTestId(testId).click();
-const type = (page: Page, testId: string, text: string) => page.getByTestId(testId).fill(text);
-
-/** Everything that the page's origin keeps, as one text. */
-async function keptInBrowser(page: Page): Promise<string> {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
-}
+import { createAccount, expect, fillCredentials, newCredentials, signIn, test } from './support';
+import { keptInBrowser, launchOffline, press, type } from './support/screens';
 
 async function filesNaming(folder: string, id: string): Promise<string[]> {
   return (await readdir(folder, { recursive: true })).filter(
@@ -38,8 +31,7 @@ test('sign-up names each mistake, then asks about AI until it is answered', asyn
   await expect(page.getByRole('alert')).toHaveText([/empty/, /email address/, /at least 8/]);
 
   await type(page, 'name-input', 'রহিমা');
-  await type(page, 'email-input', account.email);
-  await type(page, 'password-input', account.password);
+  await fillCredentials(page, account);
   await press(page, 'sign-up');
   await expect(page.getByRole('alert')).toHaveText(/already has an account/);
 
@@ -58,8 +50,7 @@ test('Welcome explains a wrong password, a missing Google set-up and no connecti
   account,
 }) => {
   await page.goto('/app/');
-  await type(page, 'email-input', account.email);
-  await type(page, 'password-input', 'not the password');
+  await fillCredentials(page, { ...account, password: 'not the password' });
   await press(page, 'sign-in');
   await expect(page.getByText('Email or password is incorrect.')).toBeVisible();
   await press(page, 'google-sign-in');
@@ -87,8 +78,7 @@ test("Settings changes the name and the AI choice, and follows the browser's Bac
   account,
   api,
 }) => {
-  await signIn(page, account);
-  await press(page, 'tab-settings');
+  await signIn(page, account, 'settings');
   await press(page, 'change-name');
   await type(page, 'name-input', 'নানু');
   await press(page, 'save-name');
@@ -128,8 +118,11 @@ test('a password reset signs another device out, which keeps its draft', async (
   const letter = () =>
     readFile(join(server.dataDir, 'mail', `${account.user.id}.txt`), 'utf8').catch(() => '');
   await expect.poll(letter).toMatch(/^[\d ]{11}$/m);
+  // A phone may close the page while the mail is read.
+  await expect(page.getByTestId('code-input')).toBeVisible();
+  await page.reload();
   await type(page, 'code-input', /^[\d ]{11}$/m.exec(await letter())![0]);
-  await type(page, 'password-input', 'a brand new password');
+  await fillCredentials(page, { ...account, password: 'a brand new password' });
   await press(page, 'set-password');
   await expect(page.getByTestId(`photo-tile-${photo.id}`)).toBeVisible();
 
@@ -142,10 +135,7 @@ test('a password reset signs another device out, which keeps its draft', async (
 
 test('an unreachable server signs nobody out', async ({ page, account }) => {
   await signIn(page, account);
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await launchOffline(page);
   await page.goto('/app/settings');
   await expect(page.getByText(account.email)).toBeVisible();
   await page.reload();
@@ -203,8 +193,7 @@ test('check 11: deleting the account returns to Welcome, and leaves no way in an
   await press(page, 'confirm-delete-account');
   await expect(page.getByText('This account has been deleted.')).toBeVisible();
 
-  await type(page, 'email-input', account.email);
-  await type(page, 'password-input', account.password);
+  await fillCredentials(page, account);
   await press(page, 'sign-in');
   await expect(page.getByText('Email or password is incorrect.')).toBeVisible();
   await expect.poll(() => filesNaming(server.dataDir, photo.storageFileId)).toEqual([]);

@@ -1,5 +1,6 @@
 import { startModelServer } from '../server/test/model-server';
 import { expect, signIn, test as base } from './support';
+import { button, keptInBrowser } from './support/screens';
 
 const test = base.extend({
   model: [
@@ -18,11 +19,6 @@ test.beforeEach(
   ({ model }) => void Object.assign(model.standIn, { behaviour: 'answer', requests: [] }),
 );
 
-async function openInsight(page, account) {
-  await signIn(page, account);
-  await page.getByTestId('tab-insight').click();
-}
-
 test('check 5: without consent, Insight asks for it and nothing reaches the model', async ({
   page,
   account,
@@ -30,7 +26,7 @@ test('check 5: without consent, Insight asks for it and nothing reaches the mode
   model,
 }) => {
   await api.addPhoto();
-  await openInsight(page, account);
+  await signIn(page, account, 'insight');
   await expect(page.getByTestId('insight-allow')).toBeVisible();
   await expect(page.getByTestId('generate')).toHaveCount(0);
   expect((await api.request('POST', '/reflections', { timeZone: 'UTC' })).status).toBe(403);
@@ -49,7 +45,7 @@ test('check 6: three reflections in one voice, then "Come back tomorrow."', asyn
 }) => {
   await api.addPhoto();
   await api.call('PATCH', '/me', { aiConsent: true });
-  await openInsight(page, account);
+  await signIn(page, account, 'insight');
   for (const left of [2, 1, 0]) {
     await page.getByTestId('generate').click();
     await expect(page.getByText(`${left} of 3 left today`)).toBeVisible();
@@ -69,7 +65,7 @@ test('check 7: a failed reflection says so and leaves the count alone', async ({
   await api.addPhoto();
   await api.call('PATCH', '/me', { aiConsent: true });
   model.standIn.behaviour = 'fail';
-  await openInsight(page, account);
+  await signIn(page, account, 'insight');
   await page.getByTestId('generate').click();
   await expect(page.getByText("Couldn't write today's reflection; try again")).toBeVisible();
   await expect(page.getByText('3 of 3 left today')).toBeVisible();
@@ -78,6 +74,34 @@ test('check 7: a failed reflection says so and leaves the count alone', async ({
 
 test('asks for a photo when there is none', async ({ page, account, api }) => {
   await api.call('PATCH', '/me', { aiConsent: true });
-  await openInsight(page, account);
+  await signIn(page, account, 'insight');
   await expect(page.getByText('Add a photo to get a reflection.')).toBeVisible();
+});
+
+test('turning AI off elsewhere stops new reflections and keeps the old, until their photo goes', async ({
+  page,
+  account,
+  api,
+  model,
+}) => {
+  await api.addPhoto();
+  await api.call('PATCH', '/me', { aiConsent: true });
+  await signIn(page, account, 'insight');
+  await expect.poll(() => keptInBrowser(page)).toContain('thumbUrl');
+  await api.addPhoto({ story: 'Added on another device' });
+  await page.getByTestId('generate').click();
+  await expect(page.getByText('2 of 3 left today')).toBeVisible();
+
+  await api.call('PATCH', '/me', { aiConsent: false });
+  await page.getByTestId('generate').click();
+  await expect(page.getByTestId('insight-allow')).toBeVisible();
+  await expect(page.getByTestId('reflection')).toHaveCount(1);
+  expect(model.standIn.requests).toHaveLength(1);
+
+  await button(page, 'Open this photo').click();
+  await expect(page.getByTestId('story-input')).toHaveValue('Added on another device');
+  await page.getByTestId('delete-photo').click();
+  await page.getByTestId('confirm-action').click();
+  await expect(page.getByTestId('insight-allow')).toBeVisible();
+  await expect(page.getByTestId('reflection')).toHaveCount(0);
 });

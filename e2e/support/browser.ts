@@ -10,7 +10,7 @@ export const phoneScreen = {
   timezoneId: 'Asia/Dhaka',
 } satisfies BrowserContextOptions;
 
-async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
+export async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
   await page.getByTestId('email-input').fill(email);
   await page.getByTestId('password-input').fill(password);
 }
@@ -24,11 +24,16 @@ async function reachPhotos(page: Page): Promise<void> {
   await addButton.waitFor();
 }
 
-export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+export async function signIn(
+  page: Page,
+  credentials: Credentials,
+  tab?: 'campfires' | 'insight' | 'settings',
+): Promise<void> {
   await page.goto('/app/');
   await fillCredentials(page, credentials);
   await page.getByTestId('sign-in').click();
   await reachPhotos(page);
+  if (tab) await page.getByTestId(`tab-${tab}`).click();
 }
 
 export async function signUp(page: Page, credentials: Credentials): Promise<void> {

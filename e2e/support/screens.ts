@@ -22,3 +22,9 @@ export async function launchOffline(page: Page): Promise<void> {
   );
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 }
+
+/** Presses the button of this name, and says yes to its question. */
+export async function confirmed(page: Page, name: string): Promise<void> {
+  await button(page, name).click();
+  await press(page, 'confirm-action');
+}
