@@ -22,7 +22,7 @@ export function Header({ title, onBack, right }: Props): ReactElement {
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} testID="back" />
       <View style={styles.title}>
         {!!title && (
-          <Text variant="heading" role="heading" centered numberOfLines={2}>
+          <Text variant="heading" role="heading" numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  title: { flex: 1, paddingVertical: space.xs },
+  title: { flex: 1, alignItems: 'center', paddingVertical: space.xs },
   right: {
     minWidth: size.touch,
     flexDirection: 'row',

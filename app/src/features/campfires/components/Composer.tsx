@@ -1,7 +1,7 @@
 import { entryKinds, limits, requiredTextProblem, textLength } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
@@ -32,14 +32,11 @@ interface Props {
   onDone: () => void;
 }
 
-const MOST_OF_THE_SCREEN = 0.2;
-
 /** A phone's field grows by itself. A browser too old to do so falls back on `rows`. */
 const growing = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 export function Composer({ place, onDone }: Props): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const online = useConnectivity((state) => state.online);
   const draft = useDrafts(useShallow((drafts) => draftAt(place, drafts)));
   const change = useChange();
@@ -101,7 +98,7 @@ export function Composer({ place, onDone }: Props): ReactElement {
             value={draft.text}
             onChangeText={(text) => changeDraft(place, { text })}
             readOnly={!!place.entry && change.busy}
-            style={[growing, { maxHeight: height * MOST_OF_THE_SCREEN }]}
+            style={[growing, styles.input]}
             testID="entry-input"
           />
         </View>
@@ -124,4 +121,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   writing: { alignItems: 'flex-end' },
   wide: { flex: 1 },
+  input: { maxHeight: 120 },
 });
