@@ -3,14 +3,12 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ErrorText } from '@/components/ErrorText';
-
 import { authApi } from '../api/auth-api';
 import { useSubmit } from '../hooks/useSubmit';
 import { beginSession, useSession } from '../store/session';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
+import { SubmitButton } from './SubmitButton';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
@@ -34,8 +32,7 @@ export function SignInForm(): ReactElement {
         error={form.errorOf('password')}
         onSubmitEditing={form.submit}
       />
-      <ErrorText>{form.failure}</ErrorText>
-      <Button label={t('auth.signIn')} onPress={form.submit} busy={form.busy} testID="sign-in" />
+      <SubmitButton form={form} label={t('auth.signIn')} testID="sign-in" />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useErrorText } from '@/lib/error-text';
 
-interface Submission<Field extends string> {
+export interface Submission<Field extends string> {
   submit: () => void;
   busy: boolean;
   /** Each field's problem in words, once the form has been tried. */

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ErrorText } from '@/components/ErrorText';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import type { ScreenProps } from '@/lib/routes';
@@ -12,6 +11,7 @@ import { authApi } from '../api/auth-api';
 import { EmailField } from '../components/EmailField';
 import { FormPage } from '../components/FormPage';
 import { PasswordField } from '../components/PasswordField';
+import { SubmitButton } from '../components/SubmitButton';
 import { useSubmit } from '../hooks/useSubmit';
 import { beginSession, useSession } from '../store/session';
 
@@ -51,13 +51,7 @@ export function NewPasswordScreen({ navigation }: ScreenProps<'NewPassword'>): R
         error={form.errorOf('password')}
         onSubmitEditing={form.submit}
       />
-      <ErrorText>{form.failure}</ErrorText>
-      <Button
-        label={t('auth.setPassword')}
-        onPress={form.submit}
-        busy={form.busy}
-        testID="set-password"
-      />
+      <SubmitButton form={form} label={t('auth.setPassword')} testID="set-password" />
       <Button label={t('auth.noCode')} kind="quiet" compact onPress={askAgain} />
     </FormPage>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ErrorText } from '@/components/ErrorText';
 import { Text } from '@/components/Text';
 import { useLanguage } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/routes';
@@ -11,6 +10,7 @@ import type { ScreenProps } from '@/lib/routes';
 import { authApi } from '../api/auth-api';
 import { EmailField } from '../components/EmailField';
 import { FormPage } from '../components/FormPage';
+import { SubmitButton } from '../components/SubmitButton';
 import { useSubmit } from '../hooks/useSubmit';
 import { useSession } from '../store/session';
 
@@ -30,13 +30,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
     >
       <Text tone="secondary">{t('auth.resetIntro')}</Text>
       <EmailField error={form.errorOf('email')} enterKeyHint="send" onSubmitEditing={form.submit} />
-      <ErrorText>{form.failure}</ErrorText>
-      <Button
-        label={t('auth.sendCode')}
-        onPress={form.submit}
-        busy={form.busy}
-        testID="send-code"
-      />
+      <SubmitButton form={form} label={t('auth.sendCode')} testID="send-code" />
       {/* A phone short of memory closes the app while its owner reads the mail. */}
       <Button
         label={t('auth.haveCode')}

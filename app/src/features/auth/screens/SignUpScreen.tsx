@@ -3,8 +3,6 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ErrorText } from '@/components/ErrorText';
 import type { ScreenProps } from '@/lib/routes';
 
 import { authApi } from '../api/auth-api';
@@ -12,6 +10,7 @@ import { EmailField } from '../components/EmailField';
 import { FormPage } from '../components/FormPage';
 import { NameField, nameProblem } from '../components/NameField';
 import { PasswordField } from '../components/PasswordField';
+import { SubmitButton } from '../components/SubmitButton';
 import { useSubmit } from '../hooks/useSubmit';
 import { beginSession, useSession } from '../store/session';
 
@@ -56,13 +55,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         error={form.errorOf('password')}
         onSubmitEditing={form.submit}
       />
-      <ErrorText>{form.failure}</ErrorText>
-      <Button
-        label={t('auth.createAccount')}
-        onPress={form.submit}
-        busy={form.busy}
-        testID="sign-up"
-      />
+      <SubmitButton form={form} label={t('auth.createAccount')} testID="sign-up" />
     </FormPage>
   );
 }
