@@ -60,6 +60,7 @@ export const importing = {
   summary: {
     added: '{{count}}টি যোগ হয়েছে',
     alreadyHere: '{{count}}টি আগে থেকেই আছে',
+    failed: '{{count}}টি যোগ করা যায়নি',
     needDate_one: '{{count}}টির তারিখ দরকার',
     needDate_other: '{{count}}টির তারিখ দরকার',
     skipped_one: '{{count}}টি অন্য ফাইল বাদ গেছে',

@@ -61,6 +61,7 @@ export const importing = {
   summary: {
     added: '{{count}} added',
     alreadyHere: '{{count}} already here',
+    failed: '{{count}} failed',
     needDate_one: '{{count}} needs a date',
     needDate_other: '{{count}} need a date',
     skipped_one: '{{count}} other file skipped',

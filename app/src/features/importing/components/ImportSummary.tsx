@@ -19,7 +19,7 @@ interface Props {
 
 function Summary({ onSetOneDate, onShowUndated }: Props): ReactElement {
   const { t } = useTranslation();
-  const { receipts, byId } = useLibrary();
+  const { receipts, byId, uploads } = useLibrary();
   const { skippedCount, knowsAboutOriginals } = useImport();
   const addedIds = receipts.flatMap(({ outcome, photoId }) => (outcome === 'added' ? photoId : []));
   const added = addedIds.flatMap((id) => byId.get(id) ?? []);
@@ -28,6 +28,8 @@ function Summary({ onSetOneDate, onShowUndated }: Props): ReactElement {
   const counts = [
     ['added', addedIds.length],
     ['alreadyHere', receipts.length - addedIds.length],
+    // Once an import has ended, only its failures are left in line.
+    ['failed', uploads.length],
     ['needDate', undatedIds.length],
     ['skipped', skippedCount],
   ] as const;
