@@ -4,13 +4,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The browser build swaps Ionicons' font and glyph map for copies with only the icons in use.
-const usedIcons = process.env.USED_ICONS_DIR;
-const copies = { 'Ionicons.ttf': 'icons.woff2', 'Ionicons.json': 'icons.json' };
+// The browser build swaps each font, and Ionicons' glyph map, for a smaller copy.
+const webFonts = process.env.WEB_FONTS_DIR;
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  const copy = usedIcons && copies[name.match(/\/(Ionicons\.\w+)$/)?.[1]];
-  return context.resolveRequest(context, copy ? join(usedIcons, copy) : name, platform);
+  const copy = webFonts && name.match(/\w+\.ttf$|Ionicons\.json$/)?.[0].replace('.ttf', '.woff2');
+  return context.resolveRequest(context, copy ? join(webFonts, copy) : name, platform);
 };
 
 module.exports = config;

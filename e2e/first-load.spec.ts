@@ -26,7 +26,7 @@ test('a photo opens while zoom and the fonts cannot be fetched, and they come on
 }) => {
   const [photo] = await addMany(api, 1, () => ({}));
   const firstPage = await (await page.request.get('/app/')).text();
-  await page.route(/tiro-bangla|\.js$/, (route) =>
+  await page.route(/TiroBangla|\.js$/, (route) =>
     firstPage.includes(new URL(route.request().url()).pathname) ? route.continue() : route.abort(),
   );
   await signIn(page, account);

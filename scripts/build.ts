@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { expo } from './lib/expo';
-import { writeUsedIcons } from './lib/used-icons';
+import { writeWebFonts } from './lib/web-fonts';
 import { whenChanged } from './lib/when-changed';
 
 const sharedInputs = ['core', 'package-lock.json', 'scripts/build.ts'];
@@ -45,7 +45,7 @@ async function buildWeb(): Promise<void> {
     EXPO_PUBLIC_SERVER_URL: undefined,
     EXPO_NO_DOTENV: '1',
     WEB_BASE_URL: '/app',
-    USED_ICONS_DIR: await writeUsedIcons(),
+    WEB_FONTS_DIR: await writeWebFonts(),
   });
   const names = await readdir(folder, { recursive: true });
   const compressible = names.filter((name) => /\.(js|css|html|json|svg|ico|wasm)$/.test(name));
@@ -58,6 +58,6 @@ async function buildWeb(): Promise<void> {
 await whenChanged('dist/cli.js', ['server', ...sharedInputs], buildServer);
 await whenChanged(
   'dist/web',
-  ['app', 'scripts/lib/expo.ts', 'scripts/lib/used-icons.ts', ...sharedInputs],
+  ['app', 'scripts/lib/expo.ts', 'scripts/lib/web-fonts.ts', ...sharedInputs],
   buildWeb,
 );
