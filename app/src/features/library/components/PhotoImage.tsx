@@ -1,7 +1,7 @@
 /** A photo's picture: from the staged file until it is stored, then from the server. */
 
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { useServerImage } from '@/platform/server-images';
 
@@ -31,7 +31,12 @@ function useStagedSource(photoId: string, isStaged: boolean): ImageSource | unde
   return loaded?.photoId === photoId ? loaded.source : undefined;
 }
 
-export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): ReactElement {
+/** Memoised, because in a browser each drawing of an expo-image measures the page. */
+export const PhotoImage = memo(function PhotoImage({
+  photo,
+  size,
+  ...imageProps
+}: PhotoImageProps): ReactElement {
   const { id, remote } = photo;
   const path = size === 'thumb' ? remote?.thumbUrl : remote?.url;
   const thumbhash = remote?.thumbhash;
@@ -56,4 +61,4 @@ export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): Rea
       {...imageProps}
     />
   );
-}
+});

@@ -1,14 +1,15 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { PhotoImage, type LibraryPhoto } from '@/features/library';
+import type { LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
 import { scaled } from '@/lib/text-scale';
-import { color, radius, size, space } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 
 import { excerptOf, type ExcerptPart } from '../search/excerpt';
+import { SearchThumb, THUMB_SIZE } from './SearchThumb';
 import { storyType } from './story-type';
 
 interface Props {
@@ -22,28 +23,14 @@ interface RowProps extends Omit<Props, 'terms'> {
   excerpt: ExcerptPart[] | null;
 }
 
-const THUMB_SIZE = 72;
 export const LEAST_ROW_HEIGHT = THUMB_SIZE + 2 * space.md;
-/** Longer than the pause between two keys. */
-const THUMB_DELAY_MS = 400;
-
-/** A row that the next keystroke replaces never fetches its picture, which saves time and data. */
-const Thumb = memo(function Thumb({ photo }: Pick<Props, 'photo'>): ReactElement {
-  const [settledId, setSettledId] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledId(photo.id), THUMB_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [photo.id]);
-  if (settledId !== photo.id) return <View style={styles.thumb} />;
-  return <PhotoImage photo={photo} size="thumb" placeholder={null} style={styles.thumb} />;
-});
 
 function Row({ photo, excerpt, onOpen }: RowProps): ReactElement {
   const format = useFormat();
 
   return (
     <Touchable style={styles.row} onPress={() => onOpen(photo.id)} testID="search-result">
-      <Thumb photo={photo} />
+      <SearchThumb photo={photo} />
       <View style={styles.words}>
         <Text variant="smallStrong">{format.date(photo.shown)}</Text>
         <NativeText style={styles.excerpt} numberOfLines={excerpt ? undefined : 2}>
@@ -71,9 +58,10 @@ const SteadyRow = memo(
     JSON.stringify(before.excerpt) === JSON.stringify(now.excerpt),
 );
 
-export function SearchResult({ photo, terms, onOpen }: Props): ReactElement {
-  const excerpt = excerptOf(photo.story ?? '', terms) ?? excerptOf(photo.fileName ?? '', terms);
-  return <SteadyRow photo={photo} excerpt={excerpt} onOpen={onOpen} />;
+export function SearchResult({ terms, ...props }: Props): ReactElement {
+  const { story, fileName } = props.photo;
+  const excerpt = excerptOf(story ?? '', terms) ?? excerptOf(fileName ?? '', terms);
+  return <SteadyRow {...props} excerpt={excerpt} />;
 }
 
 const styles = StyleSheet.create({
@@ -85,12 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
     gap: space.md,
-  },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radius.sm,
-    backgroundColor: color.field,
   },
   words: { flex: 1 },
   excerpt: { ...storyType, fontSize: scaled(17), lineHeight: scaled(28) },

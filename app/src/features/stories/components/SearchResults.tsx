@@ -16,13 +16,18 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import {
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '@/components/EmptyState';
 import type { LibraryPhoto } from '@/features/library';
 
 import { LEAST_ROW_HEIGHT, SearchResult } from './SearchResult';
+import { ThumbsOnceSettled } from './SearchThumb';
 
 interface Props {
   found: readonly LibraryPhoto[];
@@ -30,6 +35,8 @@ interface Props {
   onOpen: (photoId: string) => void;
 }
 
+/** Of the title, the search box and the tabs. The first rows must overflow the rest, or nothing scrolls. */
+const LEAST_BARS_HEIGHT = 180;
 const keepsNoPosition = { disabled: true };
 
 /** Reaches the list's header without redrawing the list. */
@@ -43,12 +50,18 @@ export const SearchResults = memo(function SearchResults({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<LibraryPhoto>>(null);
-  const firstCount = Math.ceil(useWindowDimensions().height / LEAST_ROW_HEIGHT);
+  const firstCount = Math.ceil(
+    (useWindowDimensions().height - LEAST_BARS_HEIGHT) / LEAST_ROW_HEIGHT,
+  );
   const [scrolledTerms, setScrolledTerms] = useState<Props['terms']>([]);
   const scrolled = scrolledTerms === terms ? found : null;
-  const onScroll = useLatestCallback(() => setScrolledTerms(terms));
+  const isAtTop = useRef(true);
+  const onScroll = useLatestCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    isAtTop.current = nativeEvent.contentOffset.y <= 0;
+    if (!isAtTop.current) setScrolledTerms(terms);
+  });
   useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+    if (!isAtTop.current) list.current?.scrollToTop({ animated: false });
   }, [terms]);
 
   const rest = useMemo(
@@ -70,11 +83,15 @@ export const SearchResults = memo(function SearchResults({
   );
   const firstRows =
     found.length > 0 ? (
-      found
-        .slice(0, firstCount)
-        .map((photo, position) => (
-          <SearchResult key={position} photo={photo} terms={terms} onOpen={onOpen} />
-        ))
+      found.slice(0, firstCount).map((photo, position) => (
+        <SearchResult
+          key={position}
+          photo={photo}
+
+          terms={terms}
+          onOpen={onOpen}
+        />
+      ))
     ) : (
       <EmptyState
         icon="search-outline"
@@ -82,5 +99,9 @@ export const SearchResults = memo(function SearchResults({
         body={t('stories.search.noneBody')}
       />
     );
-  return <FirstRows value={firstRows}>{rest}</FirstRows>;
+  return (
+    <ThumbsOnceSettled found={found}>
+      <FirstRows value={firstRows}>{rest}</FirstRows>
+    </ThumbsOnceSettled>
+  );
 });

@@ -1,17 +1,17 @@
 /** The stories as a book, oldest first, and search over the whole library. */
 
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
+import { Covered } from '@/components/Covered';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { useLibrary } from '@/features/library';
-import { size, space } from '@/lib/tokens';
+import { color, size, space } from '@/lib/tokens';
 
 import { useSearch } from '../hooks/useSearch';
 import { Book } from './Book';
+import { SearchBox } from './SearchBox';
 import { SearchResults } from './SearchResults';
 
 interface Props {
@@ -21,53 +21,36 @@ interface Props {
 export function StoriesView({ onOpenPhoto }: Props): ReactElement {
   const { t } = useTranslation();
   const photos = useLibrary((state) => state.photos);
-  const [query, setQuery] = useState('');
-  const [wasFocused, setWasFocused] = useState(false);
-  const { terms, found } = useSearch(photos, useDeferredValue(query), useDeferredValue(wasFocused));
+  const [query, setQuery] = useState<string | null>(null);
+  const { terms, found } = useSearch(photos, query);
 
   return (
     <View style={styles.view}>
       <View style={styles.search}>
-        <TextField
-          testID="search-input"
-          label={t('stories.search.label')}
-          hideLabel
-          placeholder={t('stories.search.placeholder')}
-          value={query}
-          onChangeText={setQuery}
-          onFocus={() => setWasFocused(true)}
-          autoCapitalize="none"
-          maxFontSizeMultiplier={1.5}
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={
-            query !== '' && (
-              <IconButton
-                icon="close-circle"
-                tone="secondary"
-                label={t('stories.search.clear')}
-                onPress={() => setQuery('')}
-              />
-            )
-          }
-        />
+        <SearchBox onSearch={setQuery} />
         {!!found?.length && (
           <Text variant="caption" tone="secondary" aria-live="polite" testID="search-count">
             {t('stories.search.found', { total: found.length })}
           </Text>
         )}
       </View>
-      {found ? (
-        <SearchResults found={found} terms={terms} onOpen={onOpenPhoto} />
-      ) : (
-        <Book onOpen={onOpenPhoto} />
-      )}
+      <View style={styles.view}>
+        <Covered when={found !== null}>
+          <Book onOpen={onOpenPhoto} />
+        </Covered>
+        {found && (
+          <View style={[StyleSheet.absoluteFill, styles.results]}>
+            <SearchResults found={found} terms={terms} onOpen={onOpenPhoto} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { flex: 1 },
+  results: { backgroundColor: color.page },
   search: {
     width: '100%',
     maxWidth: size.reading,

@@ -10,15 +10,14 @@ export interface Search {
   found: LibraryPhoto[] | null;
 }
 
-/** `isExpected` makes the keys ahead of the first keystroke; someone who only reads never pays for them. */
-export function useSearch(
-  photos: readonly LibraryPhoto[],
-  query: string,
-  isExpected: boolean,
-): Search {
-  const needsKeys = isExpected || query !== '';
+/** `query` is null until the box is first used, so that someone who only reads never pays for the keys. */
+export function useSearch(photos: readonly LibraryPhoto[], query: string | null): Search {
+  const needsKeys = query !== null;
   const search = useMemo(() => createSearch(needsKeys ? photos : []), [photos, needsKeys]);
-  const terms = useMemo(() => searchTerms(query), [query]);
-  const found = useMemo(() => (terms.length > 0 ? search(query) : null), [search, terms, query]);
+  const terms = useMemo(() => searchTerms(query ?? ''), [query]);
+  const found = useMemo(
+    () => (query && terms.length > 0 ? search(query) : null),
+    [search, terms, query],
+  );
   return { terms, found };
 }
