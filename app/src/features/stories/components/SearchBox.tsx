@@ -1,5 +1,6 @@
 import { memo, startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
@@ -8,6 +9,18 @@ interface Props {
   /** Also called, with the text as it stands, when the box takes the focus. */
   onSearch: (query: string) => void;
 }
+
+const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="close-circle"
+      tone="secondary"
+      label={t('stories.search.clear')}
+      onPress={onPress}
+    />
+  );
+});
 
 /** Shows each letter at once. The results follow, and give way to the next letter. */
 export const SearchBox = memo(function SearchBox({ onSearch }: Props): ReactElement {
@@ -18,6 +31,8 @@ export const SearchBox = memo(function SearchBox({ onSearch }: Props): ReactElem
     setText(query);
     startTransition(() => onSearch(query));
   }
+
+  const clear = useLatestCallback(() => search(''));
 
   return (
     <TextField
@@ -32,16 +47,7 @@ export const SearchBox = memo(function SearchBox({ onSearch }: Props): ReactElem
       maxFontSizeMultiplier={1.5}
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={
-        text !== '' && (
-          <IconButton
-            icon="close-circle"
-            tone="secondary"
-            label={t('stories.search.clear')}
-            onPress={() => search('')}
-          />
-        )
-      }
+      trailing={text !== '' && <ClearButton onPress={clear} />}
     />
   );
 });

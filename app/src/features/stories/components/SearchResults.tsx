@@ -43,16 +43,25 @@ const keepsNoPosition = { disabled: true };
 const FirstRows = createContext<ReactNode>(null);
 const Header = (): ReactNode => use(FirstRows);
 
+const NothingFound = memo(function NothingFound(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('stories.search.noneTitle')}
+      body={t('stories.search.noneBody')}
+    />
+  );
+});
+
 export const SearchResults = memo(function SearchResults({
   found,
   terms,
   onOpen,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const list = useRef<FlashListRef<LibraryPhoto>>(null);
-  const firstCount = Math.ceil(
-    (useWindowDimensions().height - LEAST_BARS_HEIGHT) / LEAST_ROW_HEIGHT,
-  );
+  const room = useWindowDimensions().height - LEAST_BARS_HEIGHT;
+  const firstCount = Math.max(2, Math.ceil(room / LEAST_ROW_HEIGHT));
   const [scrolledTerms, setScrolledTerms] = useState<Props['terms']>([]);
   const scrolled = scrolledTerms === terms ? found : null;
   const isAtTop = useRef(true);
@@ -82,23 +91,13 @@ export const SearchResults = memo(function SearchResults({
     [scrolled, scrolledTerms, firstCount, onOpen, onScroll],
   );
   const firstRows =
-    found.length > 0 ? (
-      found.slice(0, firstCount).map((photo, position) => (
-        <SearchResult
-          key={position}
-          photo={photo}
-
-          terms={terms}
-          onOpen={onOpen}
-        />
-      ))
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t('stories.search.noneTitle')}
-        body={t('stories.search.noneBody')}
-      />
-    );
+    found.length > 0
+      ? found
+          .slice(0, firstCount)
+          .map((photo, position) => (
+            <SearchResult key={position} photo={photo} terms={terms} onOpen={onOpen} />
+          ))
+      : terms.length > 0 && <NothingFound />;
   return (
     <ThumbsOnceSettled found={found}>
       <FirstRows value={firstRows}>{rest}</FirstRows>

@@ -23,23 +23,24 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
   const photos = useLibrary((state) => state.photos);
   const [query, setQuery] = useState<string | null>(null);
   const { terms, found } = useSearch(photos, query);
+  const isSearching = terms.length > 0;
 
   return (
     <View style={styles.view}>
       <View style={styles.search}>
         <SearchBox onSearch={setQuery} />
-        {!!found?.length && (
+        {found.length > 0 && (
           <Text variant="caption" tone="secondary" aria-live="polite" testID="search-count">
             {t('stories.search.found', { total: found.length })}
           </Text>
         )}
       </View>
       <View style={styles.view}>
-        <Covered when={found !== null}>
+        <Covered when={isSearching}>
           <Book onOpen={onOpenPhoto} />
         </Covered>
-        {found && (
-          <View style={[StyleSheet.absoluteFill, styles.results]}>
+        {query !== null && (
+          <View style={[StyleSheet.absoluteFill, isSearching ? styles.results : styles.idle]}>
             <SearchResults found={found} terms={terms} onOpen={onOpenPhoto} />
           </View>
         )}
@@ -51,6 +52,8 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
 const styles = StyleSheet.create({
   view: { flex: 1 },
   results: { backgroundColor: color.page },
+  // Empty and behind the book, ready for the first letter.
+  idle: { zIndex: -1 },
   search: {
     width: '100%',
     maxWidth: size.reading,

@@ -6,8 +6,7 @@ import { createSearch, searchTerms } from '../search/search-index';
 
 export interface Search {
   terms: string[];
-  /** Null when nothing is being searched for. */
-  found: LibraryPhoto[] | null;
+  found: LibraryPhoto[];
 }
 
 /** `query` is null until the box is first used, so that someone who only reads never pays for the keys. */
@@ -15,9 +14,6 @@ export function useSearch(photos: readonly LibraryPhoto[], query: string | null)
   const needsKeys = query !== null;
   const search = useMemo(() => createSearch(needsKeys ? photos : []), [photos, needsKeys]);
   const terms = useMemo(() => searchTerms(query ?? ''), [query]);
-  const found = useMemo(
-    () => (query && terms.length > 0 ? search(query) : null),
-    [search, terms, query],
-  );
+  const found = useMemo(() => search(query ?? ''), [search, query]);
   return { terms, found };
 }

@@ -52,31 +52,31 @@ export function createSearch<Photo extends SearchablePhoto>(
   const index = searchEntries(photos);
   let latest = { term: '', found: index };
 
-  function matching(
-    among: SearchEntry<Photo>[],
-    term: string,
-    periods: DateParts[],
-  ): SearchEntry<Photo>[] {
+  function matching(among: SearchEntry<Photo>[], term: string): SearchEntry<Photo>[] {
     const isInDate = dateTest(term);
-    if (!isInDate && periods.length === 0) {
-      // One more letter can only narrow the photos whose text holds a word.
-      const candidates = among === index && term.includes(latest.term) ? latest.found : among;
-      const found = candidates.filter(({ key }) => key.includes(term));
-      if (among === index) latest = { term, found };
-      return found;
+    return among.filter(({ key, date }) => isInDate?.(date) || key.includes(term));
+  }
+
+  /** One more letter can only narrow a word's matches, unless the word becomes a date. */
+  function matchingFirst(term: string): SearchEntry<Photo>[] {
+    if (term !== latest.term) {
+      const isNarrower = term.includes(latest.term) && !dateTest(term);
+      latest = { term, found: matching(isNarrower ? latest.found : index, term) };
     }
-    return among.filter(
-      ({ key, date }) =>
-        isInDate?.(date) || key.includes(term) || periods.some((period) => isWithin(date, period)),
-    );
+    return latest.found;
   }
 
   return (query) => {
+    const [first, ...others] = searchTerms(query);
+    if (!first) return [];
+    let found = others.reduce(matching, matchingFirst(first));
     const periods = readTypedDate(query).map(dateParts);
-    const terms = searchTerms(query);
-    if (terms.length === 0) return [];
-    return terms
-      .reduce((among, term) => matching(among, term, periods), index)
-      .map(({ photo }) => photo);
+    if (periods.length > 0) {
+      const byWords = new Set(found);
+      found = index.filter(
+        (entry) => periods.some((period) => isWithin(entry.date, period)) || byWords.has(entry),
+      );
+    }
+    return found.map(({ photo }) => photo);
   };
 }
