@@ -1,20 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { expect, jpegFile, pickPhotos, signIn, test } from './support';
-import { audit } from './support/audit';
+import { visit } from './support/audit';
 import { addMany, tile, typeDate } from './support/grid';
 import { enlargeText } from './support/text-size';
 
 const scanned = { fileDate: { date: '2020-09-05', precision: 'day', source: 'scanned' } } as const;
 const story = 'মুক্তিযুদ্ধের স্মৃতি, চাঁদপুর, 1968';
-
-/** Taps each control in turn, waits for `shown`, and audits the page. */
-async function visit(page: Page, taps: string[], shown: string) {
-  const find = (testId: string) => page.getByTestId(testId).filter({ visible: true }).first();
-  for (const testId of taps) await find(testId).click();
-  await find(shown).waitFor();
-  await audit(page, shown);
-}
 
 for (const [language, textScale] of [
   ['en', 1],
@@ -114,3 +104,26 @@ test('the browser’s Back leaves no question behind, and asks before losing a d
   await page.getByTestId('save-photo').click();
   await expect.poll(api.photos).toMatchObject([{ takenAt: '1975-01-01' }]);
 });
+
+for (const [reducedMotion, fades] of [
+  ['no-preference', true],
+  ['reduce', false],
+] as const) {
+  test(`with motion set to "${reducedMotion}", a sheet ${fades ? 'fades in' : 'just appears'}`, async ({
+    page,
+    account,
+    api,
+  }) => {
+    await api.addPhoto();
+    await page.emulateMedia({ reducedMotion });
+    await signIn(page, account);
+    const seen = await page.evaluateHandle(() => {
+      const motion = { hasRun: false };
+      addEventListener('animationstart', () => (motion.hasRun = true), true);
+      return motion;
+    });
+    await page.getByTestId('show-years').click();
+    await page.getByTestId('close-sheet').click();
+    expect(await seen.jsonValue()).toEqual({ hasRun: fades });
+  });
+}

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
+import { inFront } from './screens';
+
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function wcagViolations(page: Page): Promise<string[]> {
@@ -57,4 +59,11 @@ export async function accessFaults(page: Page): Promise<string[]> {
 /** Expects no fault in the page as it stands. Polls, since a screen may still be fading in. */
 export async function audit(page: Page, screen: string): Promise<void> {
   await expect.poll(() => accessFaults(page), { message: screen }).toEqual([]);
+}
+
+/** Taps each control in turn, waits for `shown`, and audits the page. */
+export async function visit(page: Page, taps: string[], shown: string): Promise<void> {
+  for (const testId of taps) await inFront(page, testId).click();
+  await inFront(page, shown).waitFor();
+  await audit(page, shown);
 }

@@ -6,6 +6,9 @@ export const press = (page: Page, testId: string): Promise<void> =>
 export const type = (page: Page, testId: string, text: string): Promise<void> =>
   page.getByTestId(testId).fill(text);
 
+export const inFront = (page: Page, testId: string): Locator =>
+  page.getByTestId(testId).filter({ visible: true }).first();
+
 export const button = (page: Page, name: string): Locator =>
   page.getByRole('button', { name, exact: true });
 
