@@ -32,6 +32,8 @@ const RESPELLINGS = (
       `(?<!${LETTER})(?:${searchKey(word)}) ?(?=${MONTH})`,
       `${day} `,
     ]),
+    // Fujifilm's 2003_0412_101112. Without the time, 0412 could be a counter.
+    ['(?<!\\d)(\\d{4})_([01]\\d[0-3]\\d)(?=_[0-2]\\d{5}(?!\\d))', '$1$2'],
     // Archivists write what they do not know as 00.
     [`(?<!\\d)(\\d{4})([-_.])00\\2(?:00)(?!\\d)`, '$1'],
     [`(?<!\\d)(\\d{4})([-_.])(\\d\\d)\\2(?:00)(?!\\d)`, '$1-$3'],
