@@ -19,7 +19,7 @@ export const limits = {
   uploadEdgePixels: 2048,
   photosPerAccount: 100_000,
   storyVersionsKept: 20,
-  dateEditsPerCall: 500,
+  photosPerCall: 500,
   campfireMembers: 200,
   inviteCodeLength: 8,
   reflectionsPerDay: 3,

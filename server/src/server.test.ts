@@ -72,6 +72,7 @@ describe('every route', () => {
       text: 'taken over',
       storyRevision: 0,
       edits: [{ id: photo.id, takenAt: '1999-01-01' }],
+      deletions: [{ id: photo.id }],
     };
 
     for (const { method, path, isPublic } of await routes()) {

@@ -159,6 +159,22 @@ describe('edits', () => {
     expect(await storedPhotos()).toEqual([]);
   });
 
+  it('deletes many in one call, but for the one whose story has changed', async () => {
+    const api = photosApi(new AbortController().signal);
+    const remove = vi.fn(api.remove);
+    const [home, away] = [await newDevice(), await newDevice(undefined, { ...api, remove })];
+    const ids = [await home.pick('1.jpg'), await home.pick('2.jpg'), await home.pick('3.jpg')];
+    await home.settle().then(() => away.settle());
+    away.setOnline(false);
+    for (const id of ids) await away.remove(id);
+    await home.write(ids[1], 'Written since').then(() => home.settle());
+    await away.library.refresh();
+    await away.settle(1);
+    expect(away.state.photos).toMatchObject([{ story: 'Written since', deleteRefused: true }]);
+    expect(await storedPhotos()).toMatchObject([{ id: ids[1] }]);
+    expect(remove).toHaveBeenCalledOnce();
+  });
+
   it('keeps a story that was written for a photo deleted elsewhere', async () => {
     const { home, away, id } = await twoDevices();
     await away.write(id, 'Only here');

@@ -111,22 +111,28 @@ export type PhotoEdit = z.input<typeof photoEdit>;
 
 /** `POST /photos/dates`. Each edit is applied or refused by itself. */
 export const dateEdits = z.object({
-  edits: z.array(dateEdit.extend({ id })).max(limits.dateEditsPerCall),
+  edits: z.array(dateEdit.extend({ id })).max(limits.photosPerCall),
 });
 
-/** One result for each edit, in order. `photo` is absent only when the photo is gone. */
-export const dateEditResults = z.object({
+/** One result for each edit or deletion, in order. `photo` is absent only when the photo is gone. */
+export const batchResults = z.object({
   results: z.array(
     z.object({ id, refusal: errorBody.shape.code.nullable(), photo: photo.optional() }),
   ),
 });
-export type DateEditResult = z.infer<typeof dateEditResults>['results'][number];
+export type BatchResult = z.infer<typeof batchResults>['results'][number];
 
 /** `DELETE /photos/:id`: what the person saw. Text that arrived since gives `story_changed`. */
 export const deleteQuery = z.object({
   storyRevision: z.coerce.number().int().nonnegative().optional(),
   conflictCount: z.coerce.number().int().nonnegative().optional(),
 });
+
+/** `POST /photos/deletions`. Each is carried out or refused by itself. */
+export const photoDeletions = z.object({
+  deletions: z.array(deleteQuery.extend({ id })).max(limits.photosPerCall),
+});
+export type PhotoDeletion = z.infer<typeof photoDeletions>['deletions'][number];
 
 /** `GET /photos/:id/story-versions`: earlier texts, newest first, without the current one. */
 export const storyVersions = z.object({

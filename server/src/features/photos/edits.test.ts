@@ -122,4 +122,31 @@ describe('deleting', () => {
     );
     expect((await remove('storyRevision=1&conflictCount=1')).status).toBe(204);
   });
+
+  it('judges each of many by itself, and lists every one in the feed', async () => {
+    const { addPhoto, edit, call } = await server.signUp();
+    const theirs = await (await server.signUp()).addPhoto();
+    const [first, written, last] = [await addPhoto(), await addPhoto(), await addPhoto()];
+    await edit(written.id, { story: 'new', storyRevision: 0 });
+    const { cursor } = (await call('GET', '/photos')).body;
+
+    const deletions = [first, written, theirs, first, last].map(({ id }) => ({
+      id,
+      storyRevision: 0,
+    }));
+    expect((await call('POST', '/photos/deletions', { deletions })).body.results).toEqual([
+      { id: first.id, refusal: null },
+      {
+        id: written.id,
+        refusal: 'story_changed',
+        photo: expect.objectContaining({ story: 'new' }),
+      },
+      { id: theirs.id, refusal: 'not_found' },
+      { id: first.id, refusal: null },
+      { id: last.id, refusal: null },
+    ]);
+    const page = (await call('GET', `/photos?since=${cursor}&limit=1`)).body;
+    const rest = (await call('GET', `/photos?since=${page.cursor}`)).body;
+    expect([page.deletedIds, rest.deletedIds]).toEqual([[first.id], [last.id]]);
+  });
 });

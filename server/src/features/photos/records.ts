@@ -78,6 +78,22 @@ export function changeLibrary<Result>(
   });
 }
 
+/** The same for many photos in one transaction, each with a version of its own. */
+export function changeEach<Item, Result>(
+  db: Db,
+  ownerId: string,
+  items: readonly Item[],
+  write: (trx: Db, item: Item, version: number) => Promise<Result>,
+): Promise<Result[]> {
+  const writeAll = async (trx: Db, firstVersion: number): Promise<Result[]> => {
+    const results = [];
+    for (const [index, item] of items.entries())
+      results.push(await write(trx, item, firstVersion + index));
+    return results;
+  };
+  return changeLibrary(db, ownerId, writeAll, items.length);
+}
+
 export function findPhoto(
   db: Db,
   match: PhotoKey | Pick<PhotoRow, 'ownerId' | 'sourceHash'>,

@@ -2,7 +2,8 @@ import * as contract from '@family/core/contract';
 
 import type { Api, Caller } from '../../http/api';
 import type { Services } from '../../infra/services';
-import { deletePhoto, editDates, editPhoto } from './edits';
+import { deletePhoto, deletePhotos } from './deletions';
+import { editDates, editPhoto } from './edits';
 import { readFeed } from './feed';
 import { imageSizes } from './files';
 import { asPhoto, requirePhoto, type PhotoKey } from './records';
@@ -47,7 +48,7 @@ export function photoRoutes(api: Api, services: Services): void {
 
   api.post(
     '/photos/dates',
-    { schema: { body: contract.dateEdits, response: { 200: contract.dateEditResults } } },
+    { schema: { body: contract.dateEdits, response: { 200: contract.batchResults } } },
     async ({ caller, body }) => ({
       results: await editDates(services, caller.userId, body.edits),
     }),
@@ -68,10 +69,18 @@ export function photoRoutes(api: Api, services: Services): void {
   api.delete(
     '/photos/:id',
     { schema: { params, querystring: contract.deleteQuery } },
-    async (request, reply) => {
-      await deletePhoto(services, keyOf(request), request.query);
+    async ({ caller, params, query }, reply) => {
+      await deletePhoto(services, caller.userId, { ...params, ...query });
       return reply.code(204).send();
     },
+  );
+
+  api.post(
+    '/photos/deletions',
+    { schema: { body: contract.photoDeletions, response: { 200: contract.batchResults } } },
+    async ({ caller, body }) => ({
+      results: await deletePhotos(services, caller.userId, body.deletions),
+    }),
   );
 
   api.get(

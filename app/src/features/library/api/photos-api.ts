@@ -1,5 +1,12 @@
 import type { DateEdit } from '@family/core';
-import type { DateEditResult, FeedPage, Photo, PhotoEdit, UploadMeta } from '@family/core/contract';
+import type {
+  BatchResult,
+  FeedPage,
+  Photo,
+  PhotoDeletion,
+  PhotoEdit,
+  UploadMeta,
+} from '@family/core/contract';
 
 import { http } from '@/lib/http';
 
@@ -7,8 +14,8 @@ export interface PhotosApi {
   feed(since: string | undefined, limit: number): Promise<FeedPage>;
   upload(meta: UploadMeta, file: Blob): Promise<Photo>;
   edit(id: string, edit: PhotoEdit): Promise<Photo>;
-  editDates(edits: (DateEdit & { id: string })[]): Promise<DateEditResult[]>;
-  remove(id: string, seen: { storyRevision: number; conflictCount: number }): Promise<void>;
+  editDates(edits: (DateEdit & { id: string })[]): Promise<BatchResult[]>;
+  remove(deletions: PhotoDeletion[]): Promise<BatchResult[]>;
 }
 
 /** Long enough for a 2 MB photo at 8 KB a second. */
@@ -17,6 +24,8 @@ const FEED_TIMEOUT_MS = 120_000;
 
 /** `signal` ends every call when the account closes. */
 export function photosApi(signal: AbortSignal): PhotosApi {
+  const batch = async (path: string, body: object): Promise<BatchResult[]> =>
+    (await http.post<{ results: BatchResult[] }>(path, body, { signal })).data.results;
   return {
     feed: async (since, limit) =>
       (
@@ -33,11 +42,7 @@ export function photosApi(signal: AbortSignal): PhotosApi {
       return (await http.post<Photo>('/photos', form, { signal, timeout: UPLOAD_TIMEOUT_MS })).data;
     },
     edit: async (id, edit) => (await http.patch<Photo>(`/photos/${id}`, edit, { signal })).data,
-    editDates: async (edits) =>
-      (await http.post<{ results: DateEditResult[] }>('/photos/dates', { edits }, { signal })).data
-        .results,
-    async remove(id, seen) {
-      await http.delete(`/photos/${id}`, { params: seen, signal });
-    },
+    editDates: (edits) => batch('/photos/dates', { edits }),
+    remove: (deletions) => batch('/photos/deletions', { deletions }),
   };
 }

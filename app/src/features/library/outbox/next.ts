@@ -2,23 +2,30 @@
 
 import type { Photo } from '@family/core/contract';
 
-import { changesByPhoto, type Tables } from '../store/tables';
+import { byOrder, type Tables } from '../store/tables';
 import type { Change, StoryChange } from '../types';
+import { uploadOf } from './uploads';
 
-/** The first unparked change of each photo, unless it must wait for the photo's upload. */
-export function readyChanges(tables: Tables, busyPhotoIds: ReadonlySet<string>): Change[] {
-  const ready: Change[] = [];
-  let hasDeletion = false;
-  for (const [photoId, changes] of changesByPhoto(tables)) {
-    hasDeletion ||= changes.some((change) => change.kind === 'deletion' && !change.parked);
-    const next =
-      changes.find((change) => change.kind === 'upload') ??
-      changes.find((change) => !change.parked);
-    if (!next || next.parked || busyPhotoIds.has(photoId)) continue;
-    if (next.kind !== 'upload' || next.staged) ready.push(next);
+function unparked(tables: Tables, isWanted: (change: Change) => unknown): Change[] {
+  return [...tables.changes.values()]
+    .filter((change) => isWanted(change) && !change.parked)
+    .sort(byOrder);
+}
+
+/** The first unparked edit of each photo, unless it must wait for the photo's upload. */
+export function readyEdits(tables: Tables): Change[] {
+  const firstByPhoto = new Map<string, Change>();
+  for (const edit of unparked(tables, ({ kind }) => kind !== 'upload')) {
+    if (!firstByPhoto.has(edit.photoId) && !uploadOf(tables, edit.photoId))
+      firstByPhoto.set(edit.photoId, edit);
   }
+  return [...firstByPhoto.values()];
+}
+
+export function readyUploads(tables: Tables): Change[] {
   // A file picked again would be answered with its stored twin, which the deletion then removes.
-  return hasDeletion ? ready.filter((change) => change.kind !== 'upload') : ready;
+  if (unparked(tables, ({ kind }) => kind === 'deletion').length > 0) return [];
+  return unparked(tables, (change) => change.kind === 'upload' && change.staged);
 }
 
 /**

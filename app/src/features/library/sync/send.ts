@@ -1,6 +1,7 @@
 /** One trip to the server for each kind of change. A passing failure is thrown, for the caller to repeat. */
 
 import { limits } from '@family/core';
+import type { BatchResult, Photo } from '@family/core/contract';
 
 import { failureOf } from '@/lib/http';
 
@@ -8,7 +9,7 @@ import { editLanded, refused, uploadLanded } from '../outbox/answers';
 import { photoGone } from '../outbox/departures';
 import { editedRevision } from '../outbox/next';
 import { updateUpload, uploadOf } from '../outbox/uploads';
-import type { Write } from '../store/tables';
+import type { Tables, Write } from '../store/tables';
 import type { Change, DateChange, Deletion, StoryChange, Upload } from '../types';
 import type { SyncPorts } from './ports';
 
@@ -53,29 +54,49 @@ async function sendStory({ tables, api }: SyncPorts, change: StoryChange): Promi
   return editLanded(tables, change, photo);
 }
 
-async function sendDeletion({ tables, api }: SyncPorts, deletion: Deletion): Promise<Write[]> {
-  const stored = tables.photos.get(deletion.photoId);
-  const storyRevision = stored?.storyRevision ?? 0;
-  if (stored && storyRevision > 0 && stored.story !== deletion.seenStory)
-    return refused(tables, deletion, 'story_changed');
-  await api.remove(deletion.photoId, { storyRevision, conflictCount: deletion.seenConflictCount });
-  return photoGone(tables, deletion.photoId);
+function batchAnswered(
+  tables: Tables,
+  changes: readonly Change[],
+  results: readonly BatchResult[],
+  landed: (change: Change, photo?: Photo) => Write[],
+): Write[] {
+  return changes.flatMap((change, index) => {
+    const result = results[index];
+    if (!result) throw new Error('The server answered for fewer photos than were sent');
+    return result.refusal
+      ? refused(tables, change, result.refusal, result.photo)
+      : landed(change, result.photo);
+  });
+}
+
+async function sendDeletions({ tables, api }: SyncPorts, deletions: Deletion[]): Promise<Write[]> {
+  const overtaken = deletions.filter(({ photoId, seenStory }) => {
+    const stored = tables.photos.get(photoId);
+    return stored && stored.storyRevision > 0 && stored.story !== seenStory;
+  });
+  // The others go with the next trip.
+  if (overtaken.length > 0)
+    return overtaken.flatMap((deletion) => refused(tables, deletion, 'story_changed'));
+  const results = await api.remove(
+    deletions.map(({ photoId, seenConflictCount }) => ({
+      id: photoId,
+      storyRevision: tables.photos.get(photoId)?.storyRevision ?? 0,
+      conflictCount: seenConflictCount,
+    })),
+  );
+  return batchAnswered(tables, deletions, results, ({ photoId }) => photoGone(tables, photoId));
 }
 
 async function sendDates({ tables, api }: SyncPorts, changes: DateChange[]): Promise<Write[]> {
   const results = await api.editDates(
     changes.map(({ photoId, edit }) => ({ id: photoId, ...edit })),
   );
-  return changes.flatMap((change, index) => {
-    const result = results[index];
-    if (!result) throw new Error('The server answered for fewer dates than were sent');
-    return result.refusal
-      ? refused(tables, change, result.refusal, result.photo)
-      : editLanded(tables, change, result.photo);
-  });
+  return batchAnswered(tables, changes, results, (change, photo) =>
+    editLanded(tables, change, photo),
+  );
 }
 
-/** `changes` is one change, or several dates. */
+/** `changes` is one change, several dates or several deletions. */
 export async function send(ports: SyncPorts, changes: [Change, ...Change[]]): Promise<Write[]> {
   const [first] = changes;
   try {
@@ -85,7 +106,10 @@ export async function send(ports: SyncPorts, changes: [Change, ...Change[]]): Pr
       case 'story':
         return await sendStory(ports, first);
       case 'deletion':
-        return await sendDeletion(ports, first);
+        return await sendDeletions(
+          ports,
+          changes.filter((change) => change.kind === 'deletion'),
+        );
       case 'date':
         return await sendDates(
           ports,

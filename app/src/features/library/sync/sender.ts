@@ -4,7 +4,7 @@ import { limits } from '@family/core';
 
 import { failureOf, type Failure } from '@/lib/http';
 
-import { readyChanges } from '../outbox/next';
+import { readyEdits, readyUploads } from '../outbox/next';
 import type { Change } from '../types';
 import type { SyncPorts } from './ports';
 import { send } from './send';
@@ -37,6 +37,8 @@ const UPLOADS_AT_ONCE = 3;
 const FIRST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 30_000;
 
+const readyIn = { text: readyEdits, images: readyUploads };
+
 export function createSender(ports: SyncPorts, controls: SenderControls): Sender {
   const lanes: Lane[] = [
     { name: 'text', freeSlots: 1, failuresInARow: 0 },
@@ -49,13 +51,13 @@ export function createSender(ports: SyncPorts, controls: SenderControls): Sender
 
   function nextTrip(lane: Lane): [Change, ...Change[]] | undefined {
     // What failed goes to the back, so one bad item never holds up the rest.
-    const [first, ...rest] = readyChanges(ports.tables, busyPhotoIds)
-      .filter((change) => (change.kind === 'upload') === (lane.name === 'images'))
+    const [first, ...rest] = readyIn[lane.name](ports.tables)
+      .filter(({ photoId }) => !busyPhotoIds.has(photoId))
       .sort((one, other) => failuresOf(one) - failuresOf(other));
-    if (first?.kind !== 'date') return first && [first];
+    if (first?.kind !== 'date' && first?.kind !== 'deletion') return first && [first];
     return [
       first,
-      ...rest.filter(({ kind }) => kind === 'date').slice(0, limits.dateEditsPerCall - 1),
+      ...rest.filter(({ kind }) => kind === first.kind).slice(0, limits.photosPerCall - 1),
     ];
   }
 
