@@ -85,13 +85,17 @@ export async function stageUpload(
   );
 }
 
-/** Ends an upload as "already here", and moves what was typed for it to its twin. */
-export const finishAsDuplicate = (photoId: string, twinId: string): Promise<boolean> =>
-  change((tables) => uploads.finishUpload(tables, photoId, twinId));
+/** Ends uploads as "already here", and moves what was typed for each to its twin. */
+export const finishAsDuplicates = (twinIdById: ReadonlyMap<string, string>): Promise<boolean> =>
+  change((tables) =>
+    [...twinIdById].flatMap(([photoId, twinId]) => uploads.finishUpload(tables, photoId, twinId)),
+  );
 
-/** A failed upload was picked again: the new pick takes over its date and story. */
-export const replaceUpload = (failedId: string, newId: string): Promise<boolean> =>
-  change((tables) => moveWork(tables, failedId, newId));
+/** Failed uploads were picked again: each new pick takes over the date and story. */
+export const replaceUploads = (newIdByFailedId: ReadonlyMap<string, string>): Promise<boolean> =>
+  change((tables) =>
+    [...newIdByFailedId].flatMap(([failedId, newId]) => moveWork(tables, failedId, newId)),
+  );
 
 export const discardUploads = (photoIds: readonly string[]): Promise<boolean> =>
   change((tables, stamp) => uploads.discardUploads(tables, stamp, photoIds));

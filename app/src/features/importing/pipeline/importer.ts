@@ -36,6 +36,7 @@ export function startImporter(originals: Originals): Importer {
   const claims = new Map<string, 'arriving' | 'elsewhere' | 'abandoned' | 'mine'>();
   const busyIds = new Set<string>();
   let isReading = false;
+  let isPickNew = false;
   let freeShrinkers = SHRINKS_AT_ONCE;
   let isStopped = false;
 
@@ -71,8 +72,8 @@ export function startImporter(originals: Originals): Importer {
     isReading = true;
     const group: ReadUpload[] = [];
     // A pick's first tile waits for no other file.
-    const hasTiles = currentUploads().some(({ facts, parked }) => facts && !parked);
-    const endsAt = hasTiles ? Date.now() + READING_GROUP_MS : 0;
+    const endsAt = isPickNew ? 0 : Date.now() + READING_GROUP_MS;
+    isPickNew = false;
     try {
       for (const upload of unread) {
         group.push({ upload, reading: await readPick(upload, originals) });
@@ -160,6 +161,7 @@ export function startImporter(originals: Originals): Importer {
 
   return {
     async add(picked) {
+      isPickNew = true;
       const batchId = newId();
       const picks = picked.map((each) => ({ ...each, batchId, photoId: newId() }));
       for (const { photoId } of picks) claims.set(photoId, 'arriving');

@@ -2,8 +2,8 @@
 
 import {
   discardUploads,
-  finishAsDuplicate,
-  replaceUpload,
+  finishAsDuplicates,
+  replaceUploads,
   updateUploads,
   useLibrary,
   type Upload,
@@ -39,7 +39,8 @@ export async function settleReadings(group: readonly ReadUpload[]): Promise<void
 
   const steps: Parameters<typeof updateUploads>[0][number][] = [];
   const skippedIds: string[] = [];
-  const followUps: (() => Promise<boolean>)[] = [];
+  const twinIdById = new Map<string, string>();
+  const newIdByFailedId = new Map<string, string>();
   for (const { upload, reading } of group) {
     const { photoId } = upload;
     if (!waitingIds.has(photoId)) continue;
@@ -51,15 +52,16 @@ export async function settleReadings(group: readonly ReadUpload[]): Promise<void
       const keptId = idByHash.get(sourceHash) ?? photoId;
       idByHash.set(sourceHash, keptId);
       if (keptId === photoId) steps.push({ photoId, sourceHash, facts, source });
-      else followUps.push(() => finishAsDuplicate(photoId, keptId));
+      else twinIdById.set(photoId, keptId);
       for (const earlier of failed.filter((each) => isEarlierTry(each, upload, reading)))
-        followUps.push(() => replaceUpload(earlier.photoId, keptId));
+        newIdByFailedId.set(earlier.photoId, keptId);
     }
   }
   countSkipped(skippedIds.length);
   await Promise.all([
     updateUploads(steps),
     skippedIds.length > 0 && discardUploads(skippedIds),
-    ...followUps.map((followUp) => followUp()),
+    twinIdById.size > 0 && finishAsDuplicates(twinIdById),
+    newIdByFailedId.size > 0 && replaceUploads(newIdByFailedId),
   ]);
 }
