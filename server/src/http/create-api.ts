@@ -75,7 +75,7 @@ export async function createApi(settings: Settings, logStream?: LogStream): Prom
   dropIdleConnectionsOnClose(api);
   api.addHook('onRequest', takeTurns());
   api.addHook('onRequest', (request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
+    void reply.header('cache-control', 'private, no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 

@@ -24,7 +24,7 @@ describe('the image', () => {
   it('is served privately, with a thumbnail', async () => {
     const { photo, full, thumb } = await storedAfter(jpeg);
     expect(photo).toMatchObject({ width: 640, height: 480, storyRevision: 0, needsDate: true });
-    expect(full.headers.get('cache-control')).toBe('no-store');
+    expect(full.headers.get('cache-control')).toBe('private, no-store');
     expect(await sharp(thumb.bytes).metadata()).toMatchObject({
       format: 'jpeg',
       width: 427,
