@@ -106,6 +106,17 @@ test('a run dates the next print in one tap, and applies nothing unasked', async
   await expect.poll(async () => (await storedDates(api))[3]).toBeNull();
 });
 
+test('a run offers the years beside the picture, from the last print’s decade', async ({
+  page,
+  account,
+  api,
+}) => {
+  await addMany(api, 2, () => scanned);
+  await signIn(page, account);
+  await tapAll(page, ['needs-date', 'start-run', 'decade-1970', 'year-1972', 'year-1978']);
+  await expect.poll(() => storedDates(api)).toEqual(['1972-01-01 year', '1978-01-01 year']);
+});
+
 test('a guess is confirmed in one tap, retyped, and cleared back to the file’s', async ({
   page,
   account,

@@ -21,6 +21,11 @@ interface Props {
 const INSET = 2;
 const MOST_COLUMNS = 7;
 
+export const WORD_WIDTH = 78;
+
+export const range = (from: number, to: number, by = 1): number[] =>
+  Array.from({ length: Math.floor((to - from) / by) + 1 }, (_, index) => from + index * by);
+
 export function ChoiceGrid(props: Props): ReactElement {
   const { name, label, values, selected, labelWidth, labelOf, onChoose } = props;
   const room = Math.min(useWindowDimensions().width, size.form) - 2 * space.gutter;

@@ -1,6 +1,6 @@
-/** Asks one photo's date during a run: one-tap suggestions, the control, and Skip. */
+/** Asks one photo's date during a run: one-tap suggestions and years, the control, and Skip. */
 
-import type { PartialDate } from '@family/core';
+import { dateParts, partialDate, type PartialDate } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -16,6 +16,7 @@ import { color, radius, size, space } from '@/lib/tokens';
 
 import { suggestDates } from '../suggestions';
 import { DateSheet } from './DateSheet';
+import { YearChoice } from './YearChoice';
 
 interface Props {
   photo: LibraryPhoto;
@@ -62,6 +63,13 @@ export function DatePrompt({ photo, previous, onDate, onSkip }: Props): ReactEle
             </Text>
           </Touchable>
         ))}
+        {/* Most prints get only a year, and the control would cover the picture. */}
+        {!isChoosing && (
+          <YearChoice
+            near={previous ? dateParts(previous).year : undefined}
+            onChoose={(year) => onDate(partialDate({ year }))}
+          />
+        )}
       </ScrollView>
       <Pinned style={styles.actions}>
         <Button kind="secondary" label={t('dating.skip')} onPress={onSkip} testID="skip-photo" />

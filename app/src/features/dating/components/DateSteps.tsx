@@ -1,6 +1,6 @@
 /** Decade, year, month, day: each tap narrows the date, and any step after the decade is enough. */
 
-import { daysInMonth, limits, type DateParts } from '@family/core';
+import { daysInMonth, type DateParts } from '@family/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +9,11 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/i18n';
-import { today } from '@/lib/today';
 import { space } from '@/lib/tokens';
 import { Calendar, calendarReaches } from '@/platform/calendar';
 
-import { ChoiceGrid } from './ChoiceGrid';
+import { ChoiceGrid, range, WORD_WIDTH } from './ChoiceGrid';
+import { YearChoice } from './YearChoice';
 
 interface Props {
   value: DateParts | null;
@@ -25,52 +25,7 @@ type Step = (typeof steps)[number];
 
 /** The tallest step's height, so that the sheet does not jump under a finger. */
 const STEP_HEIGHT = 296;
-const WORD_WIDTH = 78;
 const DAY_WIDTH = 22;
-
-const range = (from: number, to: number, by = 1): number[] =>
-  Array.from({ length: Math.floor((to - from) / by) + 1 }, (_, index) => from + index * by);
-
-function YearStep({ value, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [decade, setDecade] = useState<number | null>(null);
-  const thisYear = Number(today().slice(0, 4));
-
-  if (decade === null) {
-    return (
-      <ChoiceGrid
-        name="decade"
-        label={t('dating.decades')}
-        labelWidth={WORD_WIDTH}
-        values={range(limits.earliestYear, thisYear, 10).reverse()}
-        selected={value ? value.year - (value.year % 10) : undefined}
-        labelOf={(year) => t('dating.decade', { year: format.year(year) })}
-        onChoose={setDecade}
-      />
-    );
-  }
-  return (
-    <>
-      <ChoiceGrid
-        name="year"
-        label={t('dating.step.year')}
-        labelWidth={WORD_WIDTH}
-        values={range(decade, Math.min(decade + 9, thisYear))}
-        selected={value?.year}
-        labelOf={format.year}
-        onChoose={(year) => onChange(year === value?.year ? value : { year })}
-      />
-      <Button
-        compact
-        kind="quiet"
-        icon="chevron-back"
-        label={t('dating.decades')}
-        onPress={() => setDecade(null)}
-      />
-    </>
-  );
-}
 
 function MonthStep({ value, onChange }: Props & { value: DateParts }): ReactElement {
   const { t } = useTranslation();
@@ -173,7 +128,12 @@ export function DateSteps({ value, onChange }: Props): ReactElement {
         ))}
       </View>
       <View style={styles.step}>
-        {step === 'year' && <YearStep value={value} onChange={thenAsk('month')} />}
+        {step === 'year' && (
+          <YearChoice
+            selected={value?.year}
+            onChoose={(year) => thenAsk('month')(year === value?.year ? value : { year })}
+          />
+        )}
         {step === 'month' && value && <MonthStep value={value} onChange={thenAsk('day')} />}
         {step === 'day' && value && <DayStep value={value} onChange={onChange} />}
       </View>
