@@ -7,12 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, size, space } from '@/lib/tokens';
 import { KeyboardAwareScrollView } from '@/platform/keyboard';
 
+import { Pinned } from './Pinned';
 import { Surface } from './surface';
 
 interface Props {
   children: ReactNode;
   /** Stays in place above the content. */
   header?: ReactNode;
+  /** Stays in place below the content, in the same narrow column. */
+  footer?: ReactNode;
   dark?: boolean;
   /** A padded, narrow column that scrolls and keeps the focused field above the keyboard. */
   scroll?: boolean;
@@ -27,9 +30,11 @@ function LightStatusBar(): ReactElement | null {
 }
 
 /** A page, clear of the status bar. One that does not scroll minds the bottom inset itself. */
-export function Screen({ children, header, dark = false, scroll, testID }: Props): ReactElement {
+export function Screen(props: Props): ReactElement {
+  const { children, header, footer, dark = false, scroll, testID } = props;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const backgroundColor = dark ? color.darkPage : color.page;
+  const foot = { paddingBottom: bottom + space.xl };
   return (
     <Surface dark={dark}>
       {dark && <LightStatusBar />}
@@ -43,15 +48,18 @@ export function Screen({ children, header, dark = false, scroll, testID }: Props
         {header}
         {scroll ? (
           <KeyboardAwareScrollView
+            // With its controls in the footer, a keyboard would have no way to scroll it.
+            tabIndex={footer ? 0 : undefined}
             bottomOffset={KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrolled}
           >
-            <View style={[styles.column, { paddingBottom: bottom + space.xl }]}>{children}</View>
+            <View style={[styles.column, styles.scrolled, !footer && foot]}>{children}</View>
           </KeyboardAwareScrollView>
         ) : (
           children
         )}
+        {footer && <Pinned style={[styles.column, foot]}>{footer}</Pinned>}
       </View>
     </Surface>
   );
@@ -61,7 +69,6 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   scrolled: { flexGrow: 1 },
   column: {
-    flexGrow: 1,
     width: '100%',
     maxWidth: size.form,
     alignSelf: 'center',

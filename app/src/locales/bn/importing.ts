@@ -35,7 +35,7 @@ export const importing = {
   },
   progress: {
     title: 'ছবি যোগ হচ্ছে',
-    left: 'ছবি যোগ হচ্ছে: {{count}}টি বাকি',
+    left: 'ছবি যোগ হচ্ছে: বাকি {{count}}',
     percent: '{{percent}}%',
     done: '{{total}}টির মধ্যে {{done}}টি হয়েছে',
     keepOpen: 'অ্যাপ খোলা রাখুন। এর মধ্যে ছবির তারিখ দিতে ও গল্প লিখতে পারেন।',

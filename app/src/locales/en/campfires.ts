@@ -71,8 +71,8 @@ export const campfires = {
   addPhoto: 'Add to a campfire',
   addPhotoHint: 'Choose where to share this photo.',
   showsPhoto: 'Where a campfire shows a deleted photo, its members will see “Photo removed.”',
-  hosted_one: 'The {{count}} campfire that you host will be deleted for all its members.',
-  hosted_other: 'The {{count}} campfires that you host will be deleted for all their members.',
+  hosted_one: '{{count}} campfire that you host will be deleted for all its members.',
+  hosted_other: '{{count}} campfires that you host will be deleted for all their members.',
   othersEntries_one: '{{count}} entry by another person will go too.',
   othersEntries_other: '{{count}} entries by other people will go too.',
 };

@@ -31,6 +31,8 @@ export function GoogleButton(): ReactElement {
   const problem = error && !isAxiosError(error) ? 'google_token_invalid' : (error ?? data);
   return (
     <>
+      {/* Above the button, which is at the foot of a small phone. */}
+      <ErrorText>{problem && errorText(problem)}</ErrorText>
       <Button
         label={t('auth.google')}
         kind="secondary"
@@ -39,7 +41,6 @@ export function GoogleButton(): ReactElement {
         busy={isPending}
         testID="google-sign-in"
       />
-      <ErrorText>{problem && errorText(problem)}</ErrorText>
     </>
   );
 }

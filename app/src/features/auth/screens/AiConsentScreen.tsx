@@ -39,24 +39,8 @@ function Question({
     else edit.mutate({ aiConsent }, { onSuccess: onAnswered });
   }
 
-  return (
-    <Screen dark scroll header={onBack && <Header onBack={onBack} />}>
-      <View style={styles.explanation}>
-        <Icon name="sparkles-outline" size={34} />
-        <Headline variant="display" lead={t('consent.lead')} accent={t('consent.accent')} />
-        <Text tone="secondary">{t('consent.intro')}</Text>
-        <View>
-          {facts.map(({ icon, text }) => (
-            <View key={text} style={styles.fact}>
-              <Icon name={icon} />
-              <Text style={styles.factText}>{t(text)}</Text>
-            </View>
-          ))}
-        </View>
-      </View>
-      <Text variant="caption" tone="secondary" centered>
-        {t('consent.undo')}
-      </Text>
+  const answers = (
+    <>
       <ErrorText>{edit.error && errorText(edit.error)}</ErrorText>
       <View style={styles.answers}>
         <Button
@@ -76,6 +60,27 @@ function Question({
           testID="consent-allow"
         />
       </View>
+    </>
+  );
+
+  return (
+    <Screen dark scroll header={onBack && <Header onBack={onBack} />} footer={answers}>
+      <View style={styles.explanation}>
+        <Icon name="sparkles-outline" size={34} />
+        <Headline variant="display" lead={t('consent.lead')} accent={t('consent.accent')} />
+        <Text tone="secondary">{t('consent.intro')}</Text>
+        <View>
+          {facts.map(({ icon, text }) => (
+            <View key={text} style={styles.fact}>
+              <Icon name={icon} />
+              <Text style={styles.factText}>{t(text)}</Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      <Text variant="caption" tone="secondary" centered>
+        {t('consent.undo')}
+      </Text>
     </Screen>
   );
 }
