@@ -68,20 +68,17 @@ test('check 9: a non-member is denied, and a removed member loses their copy', a
 
 test('check 10: a campfire reads offline, launch after launch, and the composer says so', async ({
   page,
-  context,
   account,
 }) => {
   await (await light(account.api)).post('The mango tree');
   await openCampfire(page, account);
   await page.getByTestId('entry-input').fill('Half a thought');
   await expect.poll(() => keptInBrowser(page)).toContain('The mango tree');
-  await context.setOffline(true);
+  await launchOffline(page);
   await expect(page.getByTestId('composer')).toContainText("You're offline.");
   await expect(page.getByTestId('send-entry')).toBeDisabled();
   await expect(page.getByTestId('entry-input')).toHaveValue('Half a thought');
 
-  await launchOffline(page);
-  await context.setOffline(false);
   for (let launch = 0; launch < 2; launch++) {
     await page.goto('/app/campfires');
     await page.getByTestId('campfire').click();

@@ -10,6 +10,7 @@ import {
   signUp,
   test,
 } from './support';
+import { appIsKept } from './support/screens';
 import { gridOrder, tile, typeDate } from './support/grid';
 
 const story = 'নানার বাড়ির উঠোনে, বৃষ্টির পরে। We had just come home.';
@@ -82,7 +83,7 @@ test('signing in to an unreachable server says so, and works once it is back', a
   await expect(page.getByTestId('add-photos')).toBeVisible();
 });
 
-test('with the server down, the library stays readable and an edit waits for it', async ({
+test('with the server down, the app opens, the library is readable and an edit waits for it', async ({
   page,
   server,
   account,
@@ -92,7 +93,9 @@ test('with the server down, the library stays readable and an edit waits for it'
   await signIn(page, account);
   await expectGrid(page, ['March 1998', photo.id]);
 
+  await appIsKept(page);
   await server.stop();
+  await page.reload();
   await tile(page, photo).click();
   await expect(page.getByTestId('story-input')).toHaveValue(story);
   await page.getByTestId('story-input').fill('Written while the server was down.');

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { expo } from './lib/expo';
+import { writeServiceWorker } from './lib/service-worker';
 import { writeWebFonts } from './lib/web-fonts';
 import { whenChanged } from './lib/when-changed';
 
@@ -50,14 +51,11 @@ async function buildWeb(): Promise<void> {
   const names = await readdir(folder, { recursive: true });
   const compressible = names.filter((name) => /\.(js|css|html|json|svg|ico|wasm)$/.test(name));
   const page = await readFile(join(folder, 'index.html'), 'utf8');
+  await writeServiceWorker(folder, names, page);
   await Promise.all(
     compressible.map((name) => precompress(join(folder, name), page.includes(basename(name)))),
   );
 }
 
 await whenChanged('dist/cli.js', ['server', ...sharedInputs], buildServer);
-await whenChanged(
-  'dist/web',
-  ['app', 'scripts/lib/expo.ts', 'scripts/lib/web-fonts.ts', ...sharedInputs],
-  buildWeb,
-);
+await whenChanged('dist/web', ['app', 'scripts/lib', ...sharedInputs], buildWeb);

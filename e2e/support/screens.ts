@@ -17,12 +17,18 @@ export async function keptInBrowser(page: Page): Promise<string> {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
-/** From the next load on there is no network, but for the app's own files, which a phone has too. */
+/** Resolves once the browser can open the app with no connection. */
+export async function appIsKept(page: Page): Promise<void> {
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  // A browser may empty its ordinary cache at any time.
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+}
+
+/** Airplane mode, for later launches too. */
 export async function launchOffline(page: Page): Promise<void> {
-  await page.route(
-    ({ protocol, pathname }) => protocol === 'http:' && !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await appIsKept(page);
+  await page.context().setOffline(true);
+  // Chromium's emulation cuts a reloaded page's network, but tells it that it is online.
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 }
 

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useSession } from '@/features/auth';
 import { useConnectivity } from '@/lib/connectivity';
 import { fetchFonts } from '@/platform/font-files';
+import { keepApp } from '@/platform/keep-app';
 import { fetchZoom } from '@/platform/zoom';
 
 const RETRY_MS = 10_000;
@@ -15,10 +16,12 @@ export function useFetchAhead(): void {
   useEffect(() => {
     if (!isSignedIn || !isOnline) return;
     const attempt = (): void =>
-      void Promise.all([fetchFonts(), fetchZoom()]).then(
-        () => clearInterval(timer),
-        () => undefined,
-      );
+      void Promise.all([fetchFonts(), fetchZoom()])
+        .then(keepApp)
+        .then(
+          () => clearInterval(timer),
+          () => undefined,
+        );
     const timer = setInterval(attempt, RETRY_MS);
     attempt();
     return () => clearInterval(timer);
