@@ -2,6 +2,7 @@ import type { ImageSource } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 
 import { authHeaders } from '@/lib/http';
+import { useRetries } from '@/lib/retries';
 
 import { clearKept, keep, readKept } from './kept-images.web';
 import type * as Phone from './server-images';
@@ -26,26 +27,25 @@ async function load({ path, keepAs }: Wanted, signal: AbortSignal): Promise<Blob
 export const useServerImage: typeof Phone.useServerImage = (path, keepAs) => {
   const wanted = useMemo(() => (path ? { path, keepAs } : undefined), [path, keepAs]);
   const [shown, setShown] = useState<{ wanted: Wanted; source: ImageSource }>();
+  const { retryCount, onFailure } = useRetries(path);
 
   useEffect(() => {
     if (!wanted) return;
     const interest = new AbortController();
     const { signal } = interest;
-    const show = (): void =>
-      void load(wanted, signal).then(
-        (image) => {
-          if (signal.aborted) return;
-          const uri = URL.createObjectURL(image);
-          signal.addEventListener('abort', () => URL.revokeObjectURL(uri));
-          setShown({ wanted, source: { uri } });
-        },
-        () => window.addEventListener('online', show, { once: true, signal }),
-      );
-    show();
+    load(wanted, signal).then(
+      (image) => {
+        if (signal.aborted) return;
+        const uri = URL.createObjectURL(image);
+        signal.addEventListener('abort', () => URL.revokeObjectURL(uri));
+        setShown({ wanted, source: { uri } });
+      },
+      () => signal.aborted || onFailure(),
+    );
     return () => interest.abort();
-  }, [wanted]);
+  }, [wanted, retryCount, onFailure]);
 
-  return shown?.wanted === wanted ? shown?.source : undefined;
+  return { source: shown?.wanted === wanted ? shown?.source : undefined };
 };
 
 export const forgetImages: typeof Phone.forgetImages = clearKept;

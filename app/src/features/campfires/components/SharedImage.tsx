@@ -12,12 +12,12 @@ interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'testID'> {
 export function SharedImage({ photo, size, ...imageProps }: Props): ReactElement {
   const path = size === 'thumb' ? photo.thumbUrl : photo.url;
   // Not kept, since access to it can end at any time.
-  const source = useServerImage(path);
+  const image = useServerImage(path);
   const placeholder = useMemo(() => ({ thumbhash: photo.thumbhash }), [photo.thumbhash]);
   return (
     <Image
       key={path}
-      source={source}
+      {...image}
       placeholder={placeholder}
       placeholderContentFit={imageProps.contentFit}
       accessibilityLabel=""

@@ -51,12 +51,13 @@ export const PhotoImage = memo(function PhotoImage({
   const fit = size === 'thumb' ? 'cover' : 'contain';
   return (
     <Image
-      source={stored ?? staged}
+      {...stored}
+      source={stored.source ?? staged}
       placeholder={placeholder}
       contentFit={fit}
       placeholderContentFit={fit}
       recyclingKey={id}
-      cachePolicy={stored ? 'memory-disk' : 'memory'}
+      cachePolicy={stored.source ? 'memory-disk' : 'memory'}
       accessibilityLabel=""
       {...imageProps}
     />
