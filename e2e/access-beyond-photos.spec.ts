@@ -34,7 +34,7 @@ for (const { locale, textScale } of readers) {
 
     test('in campfires and Insight', async ({ page, account, api, server }) => {
       const photo = await api.addPhoto({ story: 'ঈদের সকাল' });
-      await api.call('PATCH', '/me', { aiConsent: true });
+      await api.call('PATCH', '/me', { aiConsent: true, displayName: 'Mohammaduzzaman' });
       const guest = await createAccount(server.url, 'মোহাম্মদ আব্দুর রহমান চৌধুরী');
       const { id, post } = await light(api, guest);
       await signIn(page, account);

@@ -35,7 +35,8 @@ export function Text({
           isAccent: accent,
           mostScale,
         }),
-        { color: palette[tone] },
+        // Without `minWidth`, a browser lets one long word push its neighbours off the screen.
+        { color: palette[tone], minWidth: 0 },
         centered && { textAlign: 'center' },
         style,
       ]}
