@@ -58,15 +58,7 @@ const shots = await withBrowser(async ({ page, account }) => {
     { pickOrder: 1, fileName: 'Eid 1974.jpg' },
     await drawPhoto('family', 'grey'),
   );
-  await tap(
-    'refresh-photos',
-    'needs-date',
-    'start-run',
-    'choose-date',
-    'decade-1970',
-    'year-1972',
-    'date-done',
-  );
+  await tap('refresh-photos', 'needs-date', 'start-run', 'decade-1970', 'year-1972');
   await shoot();
   await page.goto('/app/');
   await tap('show-stories');
