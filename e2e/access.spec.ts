@@ -82,6 +82,22 @@ test('photos are selected and dated by keyboard alone', async ({ page, account, 
   await expect.poll(api.photos).toMatchObject([{ takenAt: '1985-06-01' }]);
 });
 
+test('Tab reaches every photo of a long grid, in order', async ({ page, account, api }) => {
+  const photos = await addMany(api, 40, (index) => ({
+    takenAt: `${2020 - index}-01-01`,
+    takenAtPrecision: 'year',
+  }));
+  await signIn(page, account);
+  await tile(page, photos[0]!).focus();
+  for (const photo of photos.slice(1)) {
+    await tile(page, photo).waitFor();
+    // The first stop is the section's own button.
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(tile(page, photo)).toBeFocused();
+  }
+});
+
 test('the browser’s Back leaves no question behind, and asks before losing a date', async ({
   page,
   account,

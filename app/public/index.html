@@ -20,6 +20,9 @@
       #root {
         display: flex;
       }
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
       /* The splash, for the seconds that the script takes on a slow connection. */
       #root:empty {
         background: #000 url(/app/mark.svg) center / 160px no-repeat;

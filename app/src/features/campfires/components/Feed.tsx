@@ -1,5 +1,5 @@
 import type { Campfire, Entry, EntryPage } from '@family/core/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
+import { List } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { useSession } from '@/features/auth';
 import { space } from '@/lib/tokens';
@@ -85,7 +86,7 @@ export function Feed({ campfire, feed, onEdit, ref }: Props): ReactElement {
 
   return (
     <>
-      <FlashList
+      <List
         {...refresh}
         ref={ref}
         data={feed.entries}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -24,7 +24,7 @@ export function PhotoChooser({ onChoose, onClose }: Props): ReactElement {
   const uploaded = useMemo(() => photos.filter(({ remote }) => remote), [photos]);
   const grid = (
     <View style={{ height: height / 2 }}>
-      <FlashList
+      <List
         data={uploaded}
         numColumns={3}
         keyExtractor={({ id }) => id}

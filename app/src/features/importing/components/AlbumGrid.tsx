@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
+import { List } from '@/components/List';
 import { Pinned } from '@/components/Pinned';
 import { Text } from '@/components/Text';
 import { Tick } from '@/components/Tick';
@@ -51,7 +51,7 @@ export function AlbumGrid({ albumId, onAdd, onRetry }: Props): ReactElement {
 
   return (
     <>
-      <FlashList
+      <List
         data={photos}
         extraData={[chosen, imported]}
         numColumns={3}

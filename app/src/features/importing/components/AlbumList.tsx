@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { List } from '@/components/List';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTextScale } from '@/lib/text-scale';
@@ -30,7 +30,7 @@ export function AlbumList({ onOpen, onRetry }: Props): ReactElement {
   if (!albums?.length)
     return <AlbumsAbsent isLoaded={!!albums} hasFailed={hasFailed} onRetry={onRetry} />;
   return (
-    <FlashList
+    <List
       data={albums}
       numColumns={columns}
       contentContainerStyle={{ padding: space.md, paddingBottom: bottom + space.md }}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { useLibrary } from '@/features/library';
 
 import { BookPage } from './BookPage';
@@ -22,7 +22,7 @@ export const Book = memo(function Book({ onOpen }: Props): ReactElement {
   const [newest] = photos;
 
   return (
-    <FlashList
+    <List
       data={pages}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <BookPage photo={item} onOpen={onOpen} />}

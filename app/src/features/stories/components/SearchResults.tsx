@@ -3,7 +3,7 @@
  * which measures every row that it sets, takes the rest only once the person scrolls.
  */
 
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
   memo,
@@ -24,6 +24,7 @@ import {
 import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import type { LibraryPhoto } from '@/features/library';
 
 import { LEAST_ROW_HEIGHT, SearchResult } from './SearchResult';
@@ -75,7 +76,7 @@ export const SearchResults = memo(function SearchResults({
 
   const rest = useMemo(
     () => (
-      <FlashList
+      <List
         ref={list}
         data={scrolled?.slice(firstCount)}
         keyExtractor={({ id }) => id}

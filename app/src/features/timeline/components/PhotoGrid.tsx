@@ -1,7 +1,7 @@
 /** Month sections of square tiles, edge to edge. Only the rows near the screen are mounted. */
 
 import type { Section } from '@family/core';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useCallback,
   useImperativeHandle,
@@ -14,6 +14,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { List } from '@/components/List';
 import { refreshLibrary, type LibraryPhoto } from '@/features/library';
 
 import { columnsFor, gridOf, type GridRow } from '../grid-rows';
@@ -98,7 +99,7 @@ export function PhotoGrid(props: Props): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <List
         ref={list}
         data={grid.rows}
         renderItem={renderRow}
