@@ -98,6 +98,23 @@ test('Tab reaches every photo of a long grid, in order', async ({ page, account,
   }
 });
 
+test('Back returns the keyboard to the photo that it opened', async ({ page, account, api }) => {
+  const photos = await addMany(api, 5, () => scanned);
+  await signIn(page, account);
+  await tile(page, photos[3]!).press('Enter');
+  await page.getByTestId('delete-photo').focus();
+  await page.goBack();
+  await expect(tile(page, photos[3]!)).toBeFocused();
+
+  await test.step('but a control that is still in view keeps it', async () => {
+    await page.getByTestId('show-stories').press('Enter');
+    await expect(tile(page, photos[3]!)).toBeHidden();
+    await page.getByTestId('show-photos').press('Enter');
+    await expect(tile(page, photos[3]!)).toBeVisible();
+    await expect(page.getByTestId('show-photos')).toBeFocused();
+  });
+});
+
 test('the browser’s Back leaves no question behind, and asks before losing a date', async ({
   page,
   account,
