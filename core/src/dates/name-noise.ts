@@ -25,7 +25,12 @@ const DEVICE_PREFIX =
   /(?:^|[^a-z])(?:[a-z]?img[a-z]?|dsc[a-z]?|dcim|hpim|cam|fullsizerender|\d[a-z]\d(?=_)|pict|pano|mvi|dji|gopr|sam(?=_)|no|[b-df-hj-np-tv-xz]+(?=_))[ _(#.-]*$/;
 const GENERIC_WORD =
   '(?:images?|imag|photos?|foto|pictures?|pics?|scan(?:ned)?|screen ?shot|capture|snapshot|frame|page|file|document|doc|untitled|download|unnamed|copy|of|new|ছবি(?=[_(]| \\())';
-const ONLY_GENERIC_WORDS = new RegExp(`^(?:[ _(#.-]*${GENERIC_WORD})+[ _(#.-]*$`);
+const NUMBERED_THING = '(?:roll|slide|neg(?:ative)?|exposure|item|serial|sl|ref|ফ্রেম|পৃষ্ঠা|ক্রমিক)';
+/** "Box 2" and "Roll 12" place a photo in an archive, where "Album 1985" names a year. */
+const SHELF_MARK = `(?:${NUMBERED_THING}|album|box|film|folder|page|রোল|অ্যালবাম)[ _#.-]*\\d{1,3}`;
+const ONLY_GENERIC_WORDS = new RegExp(
+  `^(?:[ _(#.-]*${SHELF_MARK})*(?:[ _(#.-]*(?:${GENERIC_WORD}|${NUMBERED_THING}))+[ _(#.-]*$`,
+);
 const JOINED_TO_GENERIC_WORD = new RegExp(`(?:^|[^a-z])${GENERIC_WORD}$`);
 const JOINED_TO_CODE = /(?:^|[^a-z])(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]+)$|\d[a-z]+$/;
 const AFTER_NUMBER = /(?:\d{3}|\d[-_.:]\d\d)[ _.-]$|[#@]$/;
