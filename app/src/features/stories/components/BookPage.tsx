@@ -8,6 +8,7 @@ import { PhotoImage, type LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
 import { color, size, space } from '@/lib/tokens';
 
+import { readingColumn } from './reading-column';
 import { storyType } from './story-type';
 
 interface Props {
@@ -45,10 +46,7 @@ export const BookPage = memo(function BookPage({ photo, onOpen }: Props): ReactE
 
 const styles = StyleSheet.create({
   page: {
-    width: '100%',
-    maxWidth: size.reading,
-    alignSelf: 'center',
-    paddingHorizontal: space.gutter,
+    ...readingColumn,
     paddingVertical: space.lg,
     gap: space.md,
   },

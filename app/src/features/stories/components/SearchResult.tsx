@@ -6,9 +6,10 @@ import { Touchable } from '@/components/Touchable';
 import type { LibraryPhoto } from '@/features/library';
 import { useFormat } from '@/lib/format';
 import { scaled } from '@/lib/text-scale';
-import { color, size, space } from '@/lib/tokens';
+import { color, space } from '@/lib/tokens';
 
 import { excerptOf, type ExcerptPart } from '../search/excerpt';
+import { readingColumn } from './reading-column';
 import { SearchThumb, THUMB_SIZE } from './SearchThumb';
 import { storyType } from './story-type';
 
@@ -66,11 +67,8 @@ export function SearchResult({ terms, ...props }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    width: '100%',
-    maxWidth: size.reading,
-    alignSelf: 'center',
+    ...readingColumn,
     flexDirection: 'row',
-    paddingHorizontal: space.gutter,
     paddingVertical: space.md,
     gap: space.md,
   },

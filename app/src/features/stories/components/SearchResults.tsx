@@ -25,8 +25,10 @@ import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
+import { Text } from '@/components/Text';
 import type { LibraryPhoto } from '@/features/library';
 
+import { readingColumn } from './reading-column';
 import { LEAST_ROW_HEIGHT, SearchResult } from './SearchResult';
 import { ThumbsOnceSettled } from './SearchThumb';
 
@@ -52,6 +54,22 @@ const NothingFound = memo(function NothingFound(): ReactElement {
       title={t('stories.search.noneTitle')}
       body={t('stories.search.noneBody')}
     />
+  );
+});
+
+/** Inside the list: above it, its coming and going would resize the list and the book behind. */
+const FoundCount = memo(function FoundCount({ total }: { total: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text
+      variant="caption"
+      tone="secondary"
+      style={readingColumn}
+      aria-live="polite"
+      testID="search-count"
+    >
+      {t('stories.search.found', { total })}
+    </Text>
   );
 });
 
@@ -91,14 +109,18 @@ export const SearchResults = memo(function SearchResults({
     ),
     [scrolled, scrolledTerms, firstCount, onOpen, onScroll],
   );
-  const firstRows =
-    found.length > 0
-      ? found
-          .slice(0, firstCount)
-          .map((photo, position) => (
-            <SearchResult key={position} photo={photo} terms={terms} onOpen={onOpen} />
-          ))
-      : terms.length > 0 && <NothingFound />;
+  const firstRows = (
+    <>
+      {found.length > 0 ? (
+        <FoundCount total={found.length} />
+      ) : (
+        terms.length > 0 && <NothingFound />
+      )}
+      {found.slice(0, firstCount).map((photo, position) => (
+        <SearchResult key={position} photo={photo} terms={terms} onOpen={onOpen} />
+      ))}
+    </>
+  );
   return (
     <ThumbsOnceSettled found={found}>
       <FirstRows value={firstRows}>{rest}</FirstRows>

@@ -1,16 +1,15 @@
 /** The stories as a book, oldest first, and search over the whole library. */
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Covered } from '@/components/Covered';
-import { Text } from '@/components/Text';
 import { useLibrary } from '@/features/library';
-import { color, size, space } from '@/lib/tokens';
+import { color, space } from '@/lib/tokens';
 
 import { useSearch } from '../hooks/useSearch';
 import { Book } from './Book';
+import { readingColumn } from './reading-column';
 import { SearchBox } from './SearchBox';
 import { SearchResults } from './SearchResults';
 
@@ -19,7 +18,6 @@ interface Props {
 }
 
 export function StoriesView({ onOpenPhoto }: Props): ReactElement {
-  const { t } = useTranslation();
   const photos = useLibrary((state) => state.photos);
   const [query, setQuery] = useState<string | null>(null);
   const { terms, found } = useSearch(photos, query);
@@ -29,11 +27,6 @@ export function StoriesView({ onOpenPhoto }: Props): ReactElement {
     <View style={styles.view}>
       <View style={styles.search}>
         <SearchBox onSearch={setQuery} />
-        {found.length > 0 && (
-          <Text variant="caption" tone="secondary" aria-live="polite" testID="search-count">
-            {t('stories.search.found', { total: found.length })}
-          </Text>
-        )}
       </View>
       <View style={styles.view}>
         <Covered when={isSearching}>
@@ -55,11 +48,7 @@ const styles = StyleSheet.create({
   // Empty and behind the book, ready for the first letter.
   idle: { zIndex: -1 },
   search: {
-    width: '100%',
-    maxWidth: size.reading,
-    alignSelf: 'center',
-    paddingHorizontal: space.gutter,
+    ...readingColumn,
     paddingVertical: space.sm,
-    gap: space.sm,
   },
 });

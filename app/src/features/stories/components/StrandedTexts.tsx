@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useLibrary } from '@/features/library';
-import { size, space } from '@/lib/tokens';
+import { space } from '@/lib/tokens';
 
+import { readingColumn } from './reading-column';
 import { RemoveDraftButton } from './RemoveDraftButton';
 import { TextCard } from './TextCard';
 
@@ -33,10 +34,7 @@ export function StrandedTexts({ photoId }: { photoId?: string }): ReactElement |
 
 const styles = StyleSheet.create({
   texts: {
-    width: '100%',
-    maxWidth: size.reading,
-    alignSelf: 'center',
-    paddingHorizontal: space.gutter,
+    ...readingColumn,
     paddingVertical: space.sm,
     gap: space.sm,
   },
