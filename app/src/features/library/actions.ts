@@ -55,7 +55,8 @@ export const discardDrafts = (draftIds: readonly string[]): Promise<boolean> =>
 export const saveStory = (save: edits.StorySave): Promise<boolean> =>
   change((tables, stamp) => edits.saveStory(tables, stamp, save));
 
-export const currentUploads = (): Upload[] => currentLibrary()?.uploads() ?? [];
+export const currentUpload = (photoId: string): Upload | undefined =>
+  currentLibrary()?.upload(photoId);
 
 export const addUploads = (picked: readonly PickedPhoto[]): Promise<boolean> =>
   change((_, stamp) =>

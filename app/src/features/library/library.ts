@@ -5,6 +5,7 @@ import type { Records } from '@/platform/records.types';
 import type { StagedFiles } from '@/platform/staged-files';
 
 import type { PhotosApi } from './api/photos-api';
+import { uploadOf } from './outbox/uploads';
 import type { LibraryState } from './store/library-state';
 import { createPublisher } from './store/publisher';
 import { createRowWriter } from './store/row-writer';
@@ -12,7 +13,6 @@ import {
   applyWrites,
   emptyTables,
   RECORDS_FORMAT,
-  uploadsOf,
   type Stamp,
   type Tables,
   type Write,
@@ -46,8 +46,8 @@ export interface Library {
   change(transition: Transition): Promise<boolean>;
   /** The same for work that nobody waits to see, which is shown with the next redraw. */
   progress(transition: Transition): Promise<boolean>;
-  /** As they are now, which is ahead of what is published. */
-  uploads(): Upload[];
+  /** As it is now, which can be ahead of what is published. */
+  upload(photoId: string): Upload | undefined;
   refresh(): Promise<void>;
   permit(permits: Partial<Permits>): void;
   close(): Promise<void>;
@@ -213,7 +213,7 @@ export function createLibrary({
       return stored;
     },
     progress: (transition) => commit(transition(tables, stamp)),
-    uploads: () => uploadsOf(tables),
+    upload: (photoId) => uploadOf(tables, photoId),
     permit(changed) {
       Object.assign(permits, changed);
       publish({ isSender: permits.isSender });

@@ -6,7 +6,7 @@
 import {
   addUploads,
   awaitedPhotoIds,
-  currentUploads,
+  currentUpload,
   stageUpload,
   updateUploads,
   useLibrary,
@@ -31,6 +31,13 @@ export interface Importer {
 const READING_GROUP_MS = 250;
 const UNREACHABLE_PAUSE_MS = 3000;
 
+type Step = 'read' | 'shrink';
+
+function stepOf({ parked, staged, facts }: Upload): Step | null {
+  if (parked || staged) return null;
+  return facts ? 'shrink' : 'read';
+}
+
 export function startImporter(originals: Originals): Importer {
   /** `arriving` ones are still being moved in, and `elsewhere` ones may belong to another tab. */
   const claims = new Map<string, 'arriving' | 'elsewhere' | 'abandoned' | 'mine'>();
@@ -40,24 +47,29 @@ export function startImporter(originals: Originals): Importer {
   let freeShrinkers = SHRINKS_AT_ONCE;
   let isStopped = false;
 
-  const isWaiting = (photoId: string): boolean =>
-    !isStopped && currentUploads().some((upload) => upload.photoId === photoId);
+  const isWaiting = (photoId: string): boolean => !isStopped && !!currentUpload(photoId);
 
-  function dueFor(step: 'read' | 'shrink'): Upload[] {
-    const { isSender } = useLibrary.getState();
-    if (isStopped) return [];
-    return currentUploads().filter(({ photoId, parked, staged, facts }) => {
-      if (parked || staged || busyIds.has(photoId) || (facts ? 'shrink' : 'read') !== step)
-        return false;
-      return claims.get(photoId) === 'mine' || (isSender && claims.get(photoId) === 'abandoned');
-    });
+  /** The upload as it is now, if this tab is to take it through `step`. */
+  function dueFor(step: Step, photoId: string): Upload | undefined {
+    const upload = currentUpload(photoId);
+    if (isStopped || !upload || stepOf(upload) !== step || busyIds.has(photoId)) return undefined;
+    const claim = claims.get(photoId);
+    const isOurs = claim === 'mine' || (claim === 'abandoned' && useLibrary.getState().isSender);
+    return isOurs ? upload : undefined;
+  }
+
+  /** In the order picked. Lazy, since a queue can hold thousands and mostly the first is wanted. */
+  function* queuedFor(step: Step): Generator<Upload, undefined> {
+    for (const listed of useLibrary.getState().uploads) {
+      const upload = stepOf(listed) === step && dueFor(step, listed.photoId);
+      if (upload) yield upload;
+    }
   }
 
   /** What a person is looking at comes first: a large pick takes many minutes to shrink. */
   function nextToShrink(): Upload | undefined {
-    const due = dueFor('shrink');
-    const dueById = new Map(due.map((upload) => [upload.photoId, upload]));
-    return dueById.get(awaitedPhotoIds().find((id) => dueById.has(id)) ?? '') ?? due[0];
+    const [awaited] = awaitedPhotoIds().flatMap((photoId) => dueFor('shrink', photoId) ?? []);
+    return awaited ?? queuedFor('shrink').next().value;
   }
 
   /** Offline is waiting: the upload stays as it is, and comes round again. */
@@ -117,7 +129,7 @@ export function startImporter(originals: Originals): Importer {
   }
 
   function pump(): void {
-    const unread = isReading ? [] : dueFor('read');
+    const unread = isReading ? [] : [...queuedFor('read')];
     if (unread.length > 0) void readGroup(unread);
     while (freeShrinkers > 0 && !useImport.getState().isPaused) {
       const unshrunk = nextToShrink();
